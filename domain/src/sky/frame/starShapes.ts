@@ -1,0 +1,50 @@
+import { clipSegment, type Segment } from '../clipping';
+import type { ConstellationFigure } from '../skyScene';
+import type { StarGroup } from '../starGroups';
+import type { SkyShape } from './frameTypes';
+import { NEAR_PLANE_DEPTH, type Projection } from './Projection';
+import { hasOverlap } from './rectangle';
+import { formatDot, formatLine } from './svgPath';
+
+export function buildStarShape(
+  { id, color, diameter, directions }: StarGroup,
+  projection: Projection,
+): SkyShape {
+  const path = projection
+    .projectVisibleDirections(directions)
+    .map(formatDot)
+    .join('');
+  return { id, paint: color, path, strokeWidth: diameter };
+}
+
+function formatSegment(segment: Segment, projection: Projection): string {
+  const front = clipSegment(segment, projection.axes.forward, NEAR_PLANE_DEPTH);
+  if (!front) {
+    return '';
+  }
+  const start = projection.projectDirection(front.start);
+  const end = projection.projectDirection(front.end);
+  const bounds = {
+    left: Math.min(start.x, end.x),
+    top: Math.min(start.y, end.y),
+    right: Math.max(start.x, end.x),
+    bottom: Math.max(start.y, end.y),
+  };
+  return hasOverlap(bounds, projection.bounds) ? formatLine(start, end) : '';
+}
+
+export function buildConstellationShape(
+  figures: ConstellationFigure[],
+  projection: Projection,
+): SkyShape {
+  return {
+    id: 'constellations',
+    paint: 'constellation',
+    path: figures
+      .filter(({ bounds }) => projection.intersectsSphere(bounds))
+      .flatMap(({ segments }) => segments)
+      .map((segment) => formatSegment(segment, projection))
+      .join(''),
+    strokeWidth: 1,
+  };
+}
