@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { catalogEntrySchema, siteEntrySchema, slugSchema } from './phenomenon';
+
+// Unlike the catalog file schemas, these drop unknown fields. The server
+// serializes with them, and an installed app accepts fields added later.
+const phenomenonFieldsSchema = z.object(catalogEntrySchema.shape);
+
+export const siteSummarySchema = z.object({
+  ...siteEntrySchema.pick({
+    id: true,
+    lat: true,
+    lon: true,
+    minElevationDeg: true,
+    seasonMonths: true,
+    peakMonths: true,
+  }).shape,
+  phenomenonId: slugSchema,
+  name: z.string(),
+  /** Empty, like `countryCode`, for the observer's own position. */
+  region: z.string(),
+  countryCode: z.string(),
+});
+export type SiteSummary = z.infer<typeof siteSummarySchema>;
+
+/** The fields that a card or a list row needs. */
+export const phenomenonSummarySchema = phenomenonFieldsSchema.pick({
+  id: true,
+  name: true,
+  type: true,
+  family: true,
+  rarity: true,
+});
+export type PhenomenonSummary = z.infer<typeof phenomenonSummarySchema>;
+
+const siteDetailSchema = siteSummarySchema.extend({
+  /** The English name of `countryCode`. */
+  country: z.string().optional(),
+});
+export type SiteDetail = z.infer<typeof siteDetailSchema>;
+
+export const phenomenonDetailSchema = phenomenonFieldsSchema
+  .omit({ baseSignal: true, replacesIds: true })
+  .extend({
+    factorWeights: z.record(z.string(), z.number()),
+    signalModel: z.object({ kind: z.string() }),
+    sites: z.array(siteDetailSchema),
+  });
+export type PhenomenonDetail = z.infer<typeof phenomenonDetailSchema>;
