@@ -1,0 +1,25 @@
+import { coordinatesQuerySchema } from '@earthshine/domain/api/queryParameters';
+import { placeSearchQuerySchema } from '@earthshine/domain/places/placesApi';
+import { Router } from 'express';
+import type { AppDependencies } from '../dependencies';
+import { parseInput } from '../http/parseInput';
+import { describePoint, toPlace } from './places';
+import { searchTowns } from './searchTowns';
+
+export function createPlaceRouter({ clock }: AppDependencies): Router {
+  const router = Router();
+
+  router.get('/places', (request, response) => {
+    const { q } = parseInput(placeSearchQuerySchema, request.query);
+    response.json({
+      items: searchTowns(q).map((town) => toPlace(town, clock.getTime())),
+    });
+  });
+
+  router.get('/places/nearest', (request, response) => {
+    const point = parseInput(coordinatesQuerySchema, request.query);
+    response.json(describePoint(point, clock.getTime()));
+  });
+
+  return router;
+}
