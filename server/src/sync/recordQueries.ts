@@ -1,0 +1,92 @@
+import type { Database } from '../database/pool';
+
+/** A union of literals, because the name is interpolated into SQL. */
+export type RecordTableName = 'journal_entries' | 'saved_places';
+
+export interface RecordKey {
+  userId: string;
+  id: string;
+}
+
+export interface RecordVersion<Content> {
+  updatedAt: Date;
+  /** Null for a tombstone. */
+  content: Content | null;
+}
+
+export interface RecordRow<Content> extends RecordVersion<Content> {
+  id: string;
+  revision: number;
+}
+
+const COLUMNS = 'id, revision, updated_at AS "updatedAt", content';
+const NEXT_REVISION = `next_revision AS (
+  UPDATE users SET sync_revision = sync_revision + 1 WHERE id = $1
+  RETURNING sync_revision
+)`;
+
+export async function selectRecord<Content>(
+  database: Database,
+  table: RecordTableName,
+  { userId, id }: RecordKey,
+): Promise<RecordRow<Content> | undefined> {
+  const { rows } = await database.query<RecordRow<Content>>(
+    `SELECT ${COLUMNS} FROM ${table} WHERE user_id = $1 AND id = $2`,
+    [userId, id],
+  );
+  return rows[0];
+}
+
+interface ChangeFilter {
+  userId: string;
+  afterRevision: number;
+  includesTombstones: boolean;
+  /** Null for no limit. */
+  maxCount: number | null;
+}
+
+export async function selectChanges<Content>(
+  database: Database,
+  table: RecordTableName,
+  { userId, afterRevision, includesTombstones, maxCount }: ChangeFilter,
+): Promise<RecordRow<Content>[]> {
+  const { rows } = await database.query<RecordRow<Content>>(
+    `SELECT ${COLUMNS} FROM ${table}
+     WHERE user_id = $1 AND revision > $2 AND ($3 OR content IS NOT NULL)
+     ORDER BY revision LIMIT $4`,
+    [userId, afterRevision, includesTombstones, maxCount],
+  );
+  return rows;
+}
+
+export async function upsertRecord<Content>(
+  database: Database,
+  table: RecordTableName,
+  { userId, id }: RecordKey,
+  { updatedAt, content }: RecordVersion<Content>,
+): Promise<RecordRow<Content>> {
+  const { rows } = await database.query<RecordRow<Content>>(
+    `WITH ${NEXT_REVISION}
+     INSERT INTO ${table} (user_id, id, revision, updated_at, content)
+     SELECT $1, $2, sync_revision, $3, $4 FROM next_revision
+     ON CONFLICT (user_id, id)
+     DO UPDATE SET revision = excluded.revision, updated_at = $3, content = $4
+     RETURNING ${COLUMNS}`,
+    [userId, id, updatedAt, content],
+  );
+  return rows[0];
+}
+
+/** Makes every device download the record again. */
+export async function incrementRevision(
+  database: Database,
+  table: RecordTableName,
+  { userId, id }: RecordKey,
+): Promise<void> {
+  await database.query(
+    `WITH ${NEXT_REVISION}
+     UPDATE ${table} SET revision = sync_revision FROM next_revision
+     WHERE user_id = $1 AND id = $2`,
+    [userId, id],
+  );
+}
