@@ -1,0 +1,68 @@
+import type {
+  Family,
+  PhenomenonType,
+} from '@earthshine/domain/catalog/families';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
+import { createThemedStyles } from '../theme/theme';
+import { TYPE_LABELS } from '../utils/catalogLabels';
+import { Icon, type IconName } from './Icon';
+
+export const ICON_BY_TYPE: Record<PhenomenonType, IconName> = {
+  sky: 'sparkles-outline',
+  sea: 'water-outline',
+  land: 'leaf-outline',
+  life: 'paw-outline',
+  fire: 'flame-outline',
+};
+
+const ICON_BY_FAMILY: Partial<Record<Family, IconName>> = {
+  planet: 'planet-outline',
+  moon: 'moon-outline',
+  deepSky: 'telescope-outline',
+  eclipse: 'contrast-outline',
+  alignment: 'sunny-outline',
+  cloud: 'cloud-outline',
+  optics: 'partly-sunny-outline',
+  storm: 'thunderstorm-outline',
+  seaIce: 'snow-outline',
+  blossom: 'flower-outline',
+  wildflower: 'flower-outline',
+  waterfall: 'water-outline',
+  lake: 'water-outline',
+  ice: 'snow-outline',
+  glacier: 'snow-outline',
+  dune: 'earth-outline',
+  bird: 'binoculars-outline',
+  seabird: 'binoculars-outline',
+  fish: 'fish-outline',
+  spawning: 'fish-outline',
+  firefly: 'bug-outline',
+  insect: 'bug-outline',
+};
+
+interface Props {
+  type: PhenomenonType;
+  family?: Family;
+}
+
+export function TypeIcon({ type, family }: Props): ReactNode {
+  const icon = (family && ICON_BY_FAMILY[family]) ?? ICON_BY_TYPE[type];
+  return (
+    <View role="img" aria-label={TYPE_LABELS[type]} style={useStyles().tile}>
+      <Icon name={icon} size={24} color={type} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

@@ -1,0 +1,173 @@
+import { getCaveatLabel } from '@earthshine/domain/forecast/caveats';
+import {
+  type ForecastItem,
+  type ForecastWindow,
+  OBSERVER_SITE_ID,
+} from '@earthshine/domain/forecast/forecastApi';
+import type { Formatter } from '@earthshine/domain/format/Formatter';
+import { getCompassPoint } from '@earthshine/domain/geo/compassPoints';
+
+const NOON_HOUR = 12;
+const EVENING_START_HOUR = 17;
+const NIGHT_END_HOUR = 4;
+
+/** Returns "Today" or "Tonight" where one applies, otherwise null. */
+function getRelativeDayName(time: string, formatter: Formatter): string | null {
+  const dayCount = formatter.countDaysFromToday(time);
+  const hour = formatter.toLocalDateTime(time).hour();
+  if (dayCount === 0) {
+    return hour >= EVENING_START_HOUR ? 'Tonight' : 'Today';
+  }
+  const hasLastNightEnded =
+    formatter.toLocalDateTime(formatter.now).hour() >= NIGHT_END_HOUR;
+  return dayCount === 1 && hour < NIGHT_END_HOUR && hasLastNightEnded
+    ? 'Tonight'
+    : null;
+}
+
+/** Returns true for a window that starts this afternoon, lasts into the evening and peaks after sunset. */
+function isEarlyNightWindow(
+  { start, end, conditions }: ForecastWindow,
+  formatter: Formatter,
+): boolean {
+  const localStart = formatter.toLocalDateTime(start);
+  const eveningStart = localStart.startOf('day').hour(EVENING_START_HOUR);
+  return (
+    formatter.countDaysFromToday(start) === 0 &&
+    localStart.hour() >= NOON_HOUR &&
+    localStart.isBefore(eveningStart) &&
+    formatter.toLocalDateTime(end).isAfter(eveningStart) &&
+    conditions.sunAltitudeDeg < 0
+  );
+}
+
+export function hasWindowEnded({ end }: ForecastWindow, now: number): boolean {
+  return Date.parse(end) <= now;
+}
+
+export function formatWindowTime(
+  window: ForecastWindow,
+  formatter: Formatter,
+): string {
+  const { start, end } = window;
+  if (hasWindowEnded(window, formatter.now)) {
+    return `Ended ${formatter.formatDateTime(end)}`;
+  }
+  const relativeDay = isEarlyNightWindow(window, formatter)
+    ? 'Tonight'
+    : getRelativeDayName(start, formatter);
+  const day = relativeDay ?? formatter.toLocalDateTime(start).format('ddd');
+  if (window.isHourUnknown) {
+    return `${day}, ask locally for the time`;
+  }
+  return Date.parse(start) <= formatter.now
+    ? `Now – ${formatter.formatTime(end)}`
+    : `${day} ${formatter.formatTimeRange(start, end)}`;
+}
+
+export function formatSiteLocation(
+  {
+    site,
+    distanceKm,
+    bearingDeg,
+  }: Pick<ForecastItem, 'site' | 'distanceKm' | 'bearingDeg'>,
+  formatter: Formatter,
+): string {
+  if (site.id === OBSERVER_SITE_ID) {
+    return 'Right\u00a0here';
+  }
+  const distance =
+    distanceKm === 0
+      ? 'Right here'
+      : formatter.formatDisplacement({ distanceKm, bearingDeg });
+  return `${distance} · ${site.name}`;
+}
+
+/** Returns the direction and height to look in, such as "southeast, 40° up"; null for a sight on the ground. */
+function formatDirection({ target, evidence }: ForecastWindow): string | null {
+  if (!target) {
+    return null;
+  }
+  const { name } = getCompassPoint(target.azimuthDeg);
+  const { altitudeDeg } = target;
+  if (altitudeDeg === null) {
+    return name;
+  }
+  if (evidence.kind === 'aurora') {
+    return altitudeDeg > 45
+      ? `${name} and overhead`
+      : `toward the ${name}ern horizon`;
+  }
+  if (altitudeDeg < 2) {
+    return `${name}, at the horizon`;
+  }
+  return altitudeDeg >= 75 ? 'overhead' : `${name}, ${altitudeDeg}° up`;
+}
+
+/** Returns a line such as "Look south, 40° up, best around 22:30"; null when there is nothing to add. */
+export function formatViewingAdvice(
+  window: ForecastWindow,
+  formatter: Formatter,
+): string | null {
+  const direction = formatDirection(window);
+  const isPeakAhead = Date.parse(window.peakAt) > formatter.now;
+  const peakTime = formatter.formatTime(window.peakAt);
+  if (hasWindowEnded(window, formatter.now)) {
+    return null;
+  }
+  if (direction) {
+    return `Look ${direction}, best around ${peakTime}`;
+  }
+  // A ground sight's peak is only the middle of its window, except for a tide.
+  return window.evidence.kind === 'tide' && isPeakAhead
+    ? `Best around ${peakTime}`
+    : null;
+}
+
+/** Says "early Thursday" for the hours after midnight, which "on Thursday" would place a night late. */
+function formatLaterDay(time: string, formatter: Formatter): string {
+  const relativeDay = getRelativeDayName(time, formatter);
+  if (relativeDay !== null) {
+    return relativeDay === 'Today' ? 'later today' : 'tonight';
+  }
+  const localTime = formatter.toLocalDateTime(time);
+  return `${localTime.hour() < NIGHT_END_HOUR ? 'early' : 'on'} ${localTime.format('dddd')}`;
+}
+
+export function formatBetterWindow(
+  { betterWindow }: ForecastItem,
+  formatter: Formatter,
+): string | null {
+  if (!betterWindow || Date.parse(betterWindow.start) < formatter.now) {
+    return null;
+  }
+  const { start, score, caveats } = betterWindow;
+  const labels = caveats.map((caveat) =>
+    getCaveatLabel(caveat, 'forecast').toLowerCase(),
+  );
+  return `Better ${formatLaterDay(start, formatter)}: ${score}${labels.length > 0 ? ` (${labels.join(', ')})` : ''}`;
+}
+
+function formatObserverScore({
+  observer,
+  window,
+}: ForecastItem): string | null {
+  if (!observer) {
+    return null;
+  }
+  const isLimitedByLight =
+    'skyClass' in window.evidence &&
+    ['city', 'suburban'].includes(observer.skyClass);
+  return `Right here: ${observer.score}${isLimitedByLight ? ', because of city light' : ''}`;
+}
+
+/** Returns the lines that compare a card with other times and with staying put. */
+export function listComparisons(
+  item: ForecastItem,
+  formatter: Formatter,
+): string[] {
+  return [
+    formatObserverScore(item),
+    formatBetterWindow(item, formatter),
+  ].filter((line) => line !== null);
+}
