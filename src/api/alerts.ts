@@ -1,0 +1,86 @@
+import {
+  type AlertOffer,
+  type DeliveryReport,
+  followListSchema,
+  type InboxItem,
+  inboxSchema,
+  type SyncRequest,
+  syncResponseSchema,
+} from '@earthshine/domain/alerts/alertApi';
+import {
+  type AlertPrefs,
+  alertPrefsSchema,
+} from '@earthshine/domain/alerts/alertPrefs';
+import type { PhenomenonSummary } from '@earthshine/domain/catalog/catalogApi';
+import { type ApiClient, hasErrorCode } from './client';
+
+export async function fetchAlertPrefs(
+  authenticatedApi: ApiClient,
+): Promise<AlertPrefs> {
+  const response = await authenticatedApi.get('/prefs');
+  return alertPrefsSchema.parse(response.data);
+}
+
+export async function saveAlertPrefs(
+  authenticatedApi: ApiClient,
+  changes: Partial<AlertPrefs>,
+): Promise<AlertPrefs> {
+  const response = await authenticatedApi.put('/prefs', changes);
+  return alertPrefsSchema.parse(response.data);
+}
+
+export async function fetchFollows(
+  authenticatedApi: ApiClient,
+): Promise<PhenomenonSummary[]> {
+  const response = await authenticatedApi.get('/follows');
+  return followListSchema
+    .parse(response.data)
+    .items.map(({ phenomenon }) => phenomenon);
+}
+
+/** Ignores an entry that has left the catalog, which no retry could save. */
+export async function saveFollow(
+  authenticatedApi: ApiClient,
+  phenomenonId: string,
+  isFollowed: boolean,
+): Promise<void> {
+  try {
+    await authenticatedApi.request({
+      method: isFollowed ? 'PUT' : 'DELETE',
+      url: `/follows/${phenomenonId}`,
+    });
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) {
+      throw error;
+    }
+  }
+}
+
+export async function requestOffers(
+  authenticatedApi: ApiClient,
+  request: SyncRequest,
+): Promise<AlertOffer[]> {
+  const response = await authenticatedApi.post('/alerts/sync', request);
+  return syncResponseSchema.parse(response.data).items;
+}
+
+export async function sendDeliveryReport(
+  authenticatedApi: ApiClient,
+  report: DeliveryReport,
+): Promise<void> {
+  await authenticatedApi.post('/alerts/report', report);
+}
+
+export async function fetchInbox(
+  authenticatedApi: ApiClient,
+): Promise<InboxItem[]> {
+  const response = await authenticatedApi.get('/alerts');
+  return inboxSchema.parse(response.data).items;
+}
+
+export async function saveAlertOpened(
+  authenticatedApi: ApiClient,
+  alertId: string,
+): Promise<void> {
+  await authenticatedApi.post(`/alerts/${alertId}/open`);
+}

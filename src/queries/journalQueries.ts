@@ -1,0 +1,53 @@
+import type { PhenomenonSummary } from '@earthshine/domain/catalog/catalogApi';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRuntime } from '../runtime/RuntimeContext';
+import type { Photo } from '../stores/journal/photo';
+import { EMPTY_FILTERS } from '../utils/catalogFilters';
+import { normalizeName } from '../utils/normalizeName';
+import { listCachedSearches, useCatalogSearch } from './catalogQueries';
+import { listCachedForecasts } from './forecastQueries';
+import { TRANSIENT_QUERY_OPTIONS } from './queryClient';
+
+/** A query, so that views of one photo share a download, and a failed one is repeated on reconnection. */
+export function usePhotoDownload(
+  entryId: string,
+  { id, remoteKey }: Photo,
+): UseQueryResult<null> {
+  const { photos } = useRuntime().journal;
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: ['photoDownload', remoteKey],
+    queryFn: async () => {
+      await photos.downloadPhoto(entryId, id, remoteKey!);
+      return null;
+    },
+  });
+}
+
+function removeDuplicates(phenomena: PhenomenonSummary[]): PhenomenonSummary[] {
+  return [...new Map(phenomena.map((item) => [item.id, item])).values()];
+}
+
+/** Lists the matches from Today and the journal first, then the catalog's. Offline, Explore's cached results replace the catalog. */
+export function usePhenomenonSuggestions(text: string): PhenomenonSummary[] {
+  const { journal, queryClient } = useRuntime();
+  const { data } = useCatalogSearch({ ...EMPTY_FILTERS, text }, true);
+  const searchName = normalizeName(text);
+  const filterMatches = (phenomena: PhenomenonSummary[]): PhenomenonSummary[] =>
+    removeDuplicates(phenomena).filter(({ name }) =>
+      normalizeName(name).includes(searchName),
+    );
+
+  const ownMatches = filterMatches([
+    ...listCachedForecasts(queryClient).flatMap(({ items }) =>
+      items.map(({ phenomenon }) => phenomenon),
+    ),
+    ...journal.entries.flatMap(({ content }) => content.phenomenon ?? []),
+  ]);
+  const catalogMatches =
+    data?.pages[0].items ??
+    filterMatches(
+      listCachedSearches(queryClient).flatMap(({ items }) => items),
+    );
+  return removeDuplicates([...ownMatches, ...catalogMatches]);
+}

@@ -1,0 +1,234 @@
+import type {
+  ChangesPage,
+  RemoteRecord,
+} from '@earthshine/domain/sync/syncApi';
+import { compareStructural, observable, runInAction } from 'mobx';
+import { z } from 'zod';
+import type { AppServices } from '../../services/AppServices';
+import { PersistedValue } from '../PersistedValue';
+import type { SessionStore } from '../SessionStore';
+import {
+  advancePosition,
+  downloadPositionSchema,
+  hasLostChanges,
+  START_POSITION,
+} from './downloadPosition';
+import {
+  isLiveRecord,
+  type LiveRecord,
+  type LocalRecord,
+  mergeRemoteRecord,
+  type RecordFormat,
+} from './localRecord';
+import { RecordTable } from './RecordTable';
+
+const progressSchema = downloadPositionSchema.extend({
+  /** The account that synced last. It outlives an expired session, but not a sign-out. */
+  accountId: z.string().nullable(),
+  /** The server's clock minus the phone's. */
+  clockOffsetMs: z.number(),
+});
+type Progress = z.infer<typeof progressSchema>;
+
+type Services = Pick<AppServices, 'storage' | 'clock' | 'crashReporter'>;
+
+/** The phone's copy of one kind of record. `exchangeRecords` syncs it with the server. */
+export class SyncedCollection<Content> {
+  readonly table: RecordTable<Content>;
+
+  private readonly progress = observable<Progress>({
+    accountId: null,
+    ...START_POSITION,
+    clockOffsetMs: 0,
+  });
+  private readonly persistedProgress: PersistedValue<Progress>;
+
+  constructor(
+    private readonly services: Services,
+    private readonly session: SessionStore,
+    readonly format: RecordFormat<Content>,
+  ) {
+    this.table = new RecordTable(services, format);
+    this.persistedProgress = new PersistedValue(services.storage, {
+      key: `syncProgress/${format.name}`,
+      version: 1,
+      schema: progressSchema,
+    });
+  }
+
+  get revision(): number {
+    return this.progress.revision;
+  }
+
+  /** The account whose records are shown, also while its session is expired. Null for a guest. */
+  get accountId(): string | null {
+    return this.session.accountId ?? this.progress.accountId;
+  }
+
+  /** True from a sign-in until the first page of the account's records is stored. */
+  get isAwaitingDownload(): boolean {
+    const { accountId } = this.session;
+    return (
+      accountId !== null &&
+      (this.progress.accountId !== accountId ||
+        this.progress.fullDownloadAt === START_POSITION.fullDownloadAt)
+    );
+  }
+
+  async load(): Promise<void> {
+    const [progress] = await Promise.all([
+      this.persistedProgress.load(),
+      this.table.load(),
+    ]);
+    runInAction(() => {
+      Object.assign(this.progress, progress);
+      // A full download replaces an unreadable record with the server's copy.
+      if (this.table.unreadableTexts.length > 0) {
+        this.progress.revision = 0;
+      }
+    });
+  }
+
+  /** Returns the records to show: a guest's, and those of `accountId`. */
+  listVisibleRecords(): LiveRecord<Content>[] {
+    const { accountId } = this;
+    return this.table
+      .listRecords()
+      .filter(isLiveRecord)
+      .filter(({ userId }) => userId === null || userId === accountId);
+  }
+
+  /** Includes tombstones. */
+  listUserRecords(userId: string | null): LocalRecord<Content>[] {
+    return this.table
+      .listRecords()
+      .filter((record) => record.userId === userId);
+  }
+
+  /** Stores a new version, to be synced. `getContent` receives null for a new or deleted record. */
+  saveRecord(
+    id: string,
+    getContent: (previousContent: Content | null) => Content | null,
+  ): Promise<void> {
+    return this.table.writeRecords(() => {
+      const previous = this.table.getRecord(id);
+      const userId = previous?.userId ?? this.accountId;
+      const now = this.services.clock.getTime() + this.progress.clockOffsetMs;
+      return [
+        {
+          id,
+          userId,
+          updatedAt: Math.max(now, (previous?.updatedAt ?? 0) + 1),
+          syncState: userId === null ? 'local' : 'pending',
+          content: getContent(previous?.content ?? null),
+        },
+      ];
+    });
+  }
+
+  deleteRecord(id: string): Promise<void> {
+    return this.saveRecord(id, () => null);
+  }
+
+  /** Changes a record, if it exists, without making a new version. */
+  updateDeviceFields(
+    id: string,
+    getChanges: (record: LocalRecord<Content>) => Partial<LocalRecord<Content>>,
+  ): Promise<void> {
+    return this.table.writeRecords(() => {
+      const record = this.table.getRecord(id);
+      return record ? [{ ...record, ...getChanges(record) }] : [];
+    });
+  }
+
+  /** Gives a guest's records to the account. Every sync starts with it, so a crash during sign-in only delays it. */
+  async attachToAccount(accountId: string): Promise<void> {
+    if (this.progress.accountId !== accountId) {
+      await this.saveProgress({ accountId, ...START_POSITION });
+    }
+    await this.table.writeRecords(() =>
+      this.listUserRecords(null)
+        .filter(isLiveRecord)
+        .map((record) => ({
+          ...record,
+          userId: accountId,
+          syncState: 'pending',
+        })),
+    );
+  }
+
+  /** Stores the responses to uploads. The next download must include the last of them. */
+  async mergeUploads(
+    accountId: string,
+    remotes: RemoteRecord[],
+  ): Promise<void> {
+    if (remotes.length > 0) {
+      const { id, updatedAt } = remotes[remotes.length - 1];
+      await this.saveProgress({ lastChange: { id, updatedAt } });
+      await this.mergeRecords(accountId, remotes);
+    }
+  }
+
+  /**
+   * Resolves to true when another page is to be downloaded. Stores the revision
+   * last, so that an interrupted page is downloaded again.
+   */
+  async mergePage(accountId: string, page: ChangesPage): Promise<boolean> {
+    const clockOffsetMs =
+      Date.parse(page.serverTime) - this.services.clock.getTime();
+    if (hasLostChanges(this.progress, page)) {
+      await this.restartSync(accountId);
+      return true;
+    }
+    const { position, hasMore } = advancePosition(this.progress, page);
+    await this.mergeRecords(accountId, page.items);
+    await this.saveProgress({ ...position, clockOffsetMs });
+    return hasMore;
+  }
+
+  /** Resets the revision first, so that an interrupted removal cannot leave a gap in the next download. */
+  async removeAccountRecords(accountId: string): Promise<void> {
+    await this.persistedProgress.remove();
+    runInAction(() =>
+      Object.assign(this.progress, { accountId: null, ...START_POSITION }),
+    );
+    await this.table.removeUserRecords(accountId);
+  }
+
+  private mergeRecords(
+    accountId: string,
+    remotes: RemoteRecord[],
+  ): Promise<void> {
+    return this.table.writeRecords(() =>
+      remotes
+        .map((remote) =>
+          mergeRemoteRecord(
+            this.format,
+            this.table.getRecord(remote.id),
+            remote,
+            accountId,
+          ),
+        )
+        .filter(
+          (record) =>
+            !compareStructural(record, this.table.getRecord(record.id)),
+        ),
+    );
+  }
+
+  /** The full download marks the records that the server has as synced again, and the others are uploaded. */
+  private async restartSync(accountId: string): Promise<void> {
+    await this.table.writeRecords(() =>
+      this.listUserRecords(accountId).map((record) => ({
+        ...record,
+        syncState: 'pending',
+      })),
+    );
+    await this.saveProgress(START_POSITION);
+  }
+
+  private async saveProgress(changes: Partial<Progress>): Promise<void> {
+    await this.persistedProgress.save({ ...this.progress, ...changes });
+    runInAction(() => Object.assign(this.progress, changes));
+  }
+}
