@@ -1,0 +1,71 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { Banner } from '../../components/Banner';
+import { Page, PageScrollView } from '../../components/Page';
+import { PageHeader } from '../../components/PageHeader';
+import type { SignInReason, StackScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/AppServices';
+import { CodeStep } from './components/CodeStep';
+import { MethodStep } from './components/MethodStep';
+import { PasskeyOffer } from './components/PasskeyOffer';
+
+const NOTICE_BY_REASON: Record<SignInReason, string> = {
+  expired:
+    'Your session has ended. Sign in again: everything on this phone is safe.',
+  deletionRefused:
+    'Your session had ended, so nothing was deleted. Sign in, then delete again.',
+  report: 'Sign in to send a report. Others see only the counts.',
+};
+
+export function SignInScreen({
+  route,
+  navigation,
+}: StackScreenProps<'SignIn'>): ReactNode {
+  const { passkeys, system } = useServices();
+  const [email, setEmail] = useState(route.params?.email ?? '');
+  const [step, setStep] = useState<'method' | 'code' | 'passkey'>('method');
+  const reason = route.params?.reason;
+
+  useEffect(() => {
+    if (step === 'code') {
+      return system.interceptBackButton(() => setStep('method'));
+    }
+  }, [step, system]);
+
+  return (
+    <Page>
+      <PageHeader
+        title={step === 'passkey' ? "You're signed in" : 'Sign in'}
+        onBack={step === 'code' ? () => setStep('method') : navigation.goBack}
+      />
+      <PageScrollView>
+        {step === 'method' && reason && (
+          <Banner
+            icon="information-circle-outline"
+            message={NOTICE_BY_REASON[reason]}
+          />
+        )}
+        {step === 'method' && (
+          <MethodStep
+            initialEmail={email}
+            onCodeSent={(recipient) => {
+              setEmail(recipient);
+              setStep('code');
+            }}
+            onSignedIn={navigation.goBack}
+          />
+        )}
+        {step === 'code' && (
+          <CodeStep
+            email={email}
+            onSignedIn={
+              passkeys.isSupported()
+                ? () => setStep('passkey')
+                : navigation.goBack
+            }
+          />
+        )}
+        {step === 'passkey' && <PasskeyOffer onDone={navigation.goBack} />}
+      </PageScrollView>
+    </Page>
+  );
+}

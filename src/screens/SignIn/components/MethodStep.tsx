@@ -1,0 +1,97 @@
+import { emailSchema } from '@earthshine/domain/account/accountApi';
+import { INVALID_EMAIL_MESSAGE } from '@earthshine/domain/account/codeMessages';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ErrorText } from '../../../components/ErrorText';
+import { Illustration } from '../../../components/illustration/Illustration';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import {
+  usePasskeySignIn,
+  useRequestEmailCode,
+} from '../../../queries/accountQueries';
+import { useServices } from '../../../services/AppServices';
+
+interface Props {
+  initialEmail: string;
+  onCodeSent(email: string): void;
+  onSignedIn(): void;
+}
+
+export function MethodStep({
+  initialEmail,
+  onCodeSent,
+  onSignedIn,
+}: Props): ReactNode {
+  const navigation = useNavigation();
+  const { passkeys } = useServices();
+  const codeRequest = useRequestEmailCode();
+  const passkeySignIn = usePasskeySignIn();
+  const [text, setText] = useState(initialEmail);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const email = emailSchema.safeParse(text).data;
+
+  function requestCode(): void {
+    setIsSubmitted(true);
+    if (email && !codeRequest.isPending) {
+      codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) });
+    }
+  }
+
+  return (
+    <>
+      <Card isHero media={<Illustration scene="earthshine" height={120} />}>
+        <Text variant="title" role="heading">
+          Keep what you've seen
+        </Text>
+        <Text>
+          Back up your journal and places, and have them on every phone. New
+          here? Your first code creates your account.
+        </Text>
+      </Card>
+      <Card>
+        <TextField
+          label="Email address"
+          placeholder="name@example.com"
+          value={text}
+          errorMessage={isSubmitted && !email ? INVALID_EMAIL_MESSAGE : null}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onChangeText={setText}
+          onSubmitEditing={requestCode}
+        />
+        <ErrorText error={codeRequest.error} />
+        <Button
+          label="Email me a code"
+          icon="mail-outline"
+          isBusy={codeRequest.isPending}
+          isDisabled={passkeySignIn.isPending}
+          onPress={requestCode}
+        />
+      </Card>
+      {passkeys.isSupported() && (
+        <Button
+          variant="secondary"
+          label="Sign in with a passkey"
+          icon="finger-print-outline"
+          isBusy={passkeySignIn.isPending}
+          isDisabled={codeRequest.isPending}
+          onPress={() =>
+            passkeySignIn.mutate(undefined, { onSuccess: () => onSignedIn() })
+          }
+        />
+      )}
+      <ErrorText error={passkeySignIn.error} />
+      <Button
+        variant="link"
+        label="How we handle your data"
+        onPress={() => navigation.navigate('Privacy')}
+      />
+    </>
+  );
+}
