@@ -1,0 +1,66 @@
+import { MAX_SEARCH_LENGTH } from '@earthshine/domain/places/placesApi';
+import { reaction } from 'mobx';
+import { useEffect, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { type CatalogFilters, EMPTY_FILTERS } from '../../utils/catalogFilters';
+
+const SEARCH_DELAY_MS = 250;
+
+interface CatalogFilterState {
+  filters: CatalogFilters;
+  /** The content of the search field. `filters.text` follows it after a delay, unless it is too long. */
+  inputText: string;
+  /** True from a keystroke until `finishTyping` or `updateFilters`. */
+  isTyping: boolean;
+  typeText(text: string): void;
+  finishTyping(): void;
+  updateFilters(changes: Partial<CatalogFilters>): void;
+}
+
+export function useCatalogFilters(): CatalogFilterState {
+  const { session } = useRuntime();
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const [inputText, setInputText] = useState('');
+  const [isTyping, setTyping] = useState(false);
+  const submitText = useDebouncedCallback((text: string) => {
+    if (text.length <= MAX_SEARCH_LENGTH) {
+      setFilters((current) => ({ ...current, text }));
+    }
+  }, SEARCH_DELAY_MS);
+
+  // `filters.place` can be a saved place of the account that signs out.
+  useEffect(
+    () =>
+      reaction(
+        () => session.accountId,
+        (accountId) => {
+          if (accountId === null) {
+            setFilters((current) => ({ ...current, place: null }));
+          }
+        },
+      ),
+    [session],
+  );
+
+  const finishTyping = (): void => {
+    submitText.flush();
+    setTyping(false);
+  };
+  return {
+    filters,
+    inputText,
+    isTyping,
+    typeText: (text) => {
+      setInputText(text);
+      setTyping(true);
+      submitText(text.trim());
+    },
+    finishTyping,
+    updateFilters: (changes) => {
+      finishTyping();
+      setInputText(changes.text ?? inputText);
+      setFilters((current) => ({ ...current, ...changes }));
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Page, PageScrollView } from '../../components/Page';
+import { PageHeader } from '../../components/PageHeader';
+import { SectionLabel } from '../../components/SectionLabel';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { CurrentPlaceOptions } from '../shared/CurrentPlaceOptions';
+import { PlaceSyncBanner } from './components/PlaceSyncBanner';
+
+export const SavedPlacesScreen = observer(
+  ({ navigation }: StackScreenProps<'SavedPlaces'>): ReactNode => {
+    const { items } = useRuntime().places.saved;
+    return (
+      <Page>
+        <PageHeader title="Saved places" onBack={navigation.goBack} />
+        <PageScrollView>
+          <PlaceSyncBanner />
+          {items.length === 0 && (
+            <EmptyState
+              scene="lookout"
+              title="No saved places yet"
+              message="Save home, a cabin or a dark-sky spot, and switch between them in one tap."
+            />
+          )}
+          <SectionLabel>Current place</SectionLabel>
+          <Card>
+            <CurrentPlaceOptions
+              onEdit={(place) => navigation.navigate('PlaceEditor', { place })}
+            />
+          </Card>
+          <Button
+            label="Add a place"
+            icon="add"
+            onPress={() => navigation.navigate('PlaceEditor')}
+          />
+        </PageScrollView>
+      </Page>
+    );
+  },
+);
