@@ -1,0 +1,78 @@
+import { MONTHS } from '@earthshine/domain/time/months';
+import { toOffsetDateTime } from '@earthshine/domain/time/timeZone';
+import fc from 'fast-check';
+import { getTripTiming } from '../../../src/stores/trip/tripTiming';
+import { checkProperty } from '../../support/checkProperty';
+
+const NOW = Date.parse('2027-01-08T12:00:00Z');
+
+function createDate(kind, bestAt, offsetMinutes = 0) {
+  const timeZoneRules = { utcOffsets: [{ startsAt: 0, offsetMinutes }] };
+  return { kind, bestAt, end: bestAt, timeZoneRules };
+}
+
+function getStart(nextDates, peakMonths = [3], now = NOW) {
+  const season = { seasonMonths: MONTHS, peakMonths };
+  const outlook = { season, nextDates, globalEclipses: [] };
+  return getTripTiming({ outlook }, now, toOffsetDateTime(now, 0)).start;
+}
+
+it('uses the first peak month from the current month on', () => {
+  const times = fc.integer({ min: NOW, max: Date.parse('2030-01-01') });
+  checkProperty(
+    fc.property(
+      fc.subarray(MONTHS, { minLength: 1 }),
+      times,
+      (peakMonths, now) => {
+        let expectedStart = toOffsetDateTime(now, 0).startOf('month');
+        while (!peakMonths.includes(expectedStart.month() + 1)) {
+          expectedStart = expectedStart.add(1, 'month');
+        }
+        expect(getStart(null, peakMonths, now).format()).toBe(
+          expectedStart.format(),
+        );
+      },
+    ),
+  );
+});
+
+it('prefers a spring tide in a peak month to an earlier one', () => {
+  const dates = [
+    createDate('tide', '2027-01-23'),
+    createDate('tide', '2027-03-23'),
+  ];
+
+  expect(getStart(dates).format('YYYY-MM-DD')).toBe('2027-03-23');
+});
+
+it('skips a date that has passed', () => {
+  const dates = [
+    createDate('showerPeak', '2027-01-03'),
+    createDate('showerPeak', '2028-01-04'),
+  ];
+
+  expect(getStart(dates, [1]).year()).toBe(2028);
+});
+
+it("uses the month in the site's time zone", () => {
+  const dates = [createDate('eclipse', '2028-12-31T16:52:00Z', 9 * 60)];
+
+  expect(getStart(dates).format('YYYY-MM')).toBe('2029-01');
+});
+
+it('gives no month to a cyclic entry whose stored dates have passed', () => {
+  expect(getStart([createDate('cycleYear', '2026-03-15')])).toBeNull();
+});
+
+it('gives no month to a cyclic entry without an outlook', () => {
+  const site = { id: 'princeton' };
+  const detail = { rarity: 'multiYear', peakMonths: [5], sites: [site] };
+
+  const timing = getTripTiming(
+    { detail, site, outlook: null },
+    NOW,
+    toOffsetDateTime(NOW, 0),
+  );
+
+  expect(timing.kind).toBe('unknown');
+});

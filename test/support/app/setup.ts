@@ -1,0 +1,21 @@
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { closeNetworks } from './TestNetwork';
+import { resetServer } from './testServer';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Library timers, such as the query cache's throttle and a request's timeout,
+// outlive a test by seconds, and must not keep its worker alive.
+const setReferencedTimeout = setTimeout;
+globalThis.setTimeout = (...args) => setReferencedTimeout(...args).unref();
+
+beforeEach(async () => {
+  // Responses of the real server arrive at any time, and cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await resetServer();
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  await closeNetworks();
+});

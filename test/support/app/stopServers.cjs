@@ -1,0 +1,9 @@
+const { once } = require('node:events');
+
+module.exports = () =>
+  Promise.all(
+    globalThis.serverProcesses.map((child) => {
+      child.disconnect();
+      return once(child, 'exit');
+    }),
+  );
