@@ -26,6 +26,7 @@ const HAZARDOUS_FAMILIES: Family[] = [
   'ice',
   'glacier',
   'storm',
+  'bear',
 ];
 
 /** A fault's condition and message. */
@@ -43,11 +44,10 @@ function hasPeakOutsideSeason({ seasonMonths, peakMonths }: Season): boolean {
   return peakMonths.some((month) => !seasonMonths.includes(month));
 }
 
-function isHazardous({ family, name, signalModel }: Phenomenon): boolean {
+function isHazardous({ family, signalModel }: Phenomenon): boolean {
   const isSolarEclipse =
     signalModel.kind === 'eclipse' && signalModel.body === 'sun';
-  const isBear = family === 'mammal' && /\b(bears?|grizzl)/i.test(name);
-  return HAZARDOUS_FAMILIES.includes(family) || isSolarEclipse || isBear;
+  return HAZARDOUS_FAMILIES.includes(family) || isSolarEclipse;
 }
 
 export function checkSitePosition(site: DarkSkySite): string[] {

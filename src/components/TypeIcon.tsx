@@ -35,11 +35,21 @@ const ICON_BY_FAMILY: Partial<Record<Family, IconName>> = {
   glacier: 'snow-outline',
   dune: 'earth-outline',
   bird: 'binoculars-outline',
+  perchingBird: 'binoculars-outline',
+  raptor: 'binoculars-outline',
+  crane: 'binoculars-outline',
+  flamingo: 'binoculars-outline',
+  wadingBird: 'binoculars-outline',
+  waterfowl: 'binoculars-outline',
+  shorebird: 'binoculars-outline',
   seabird: 'binoculars-outline',
+  penguin: 'binoculars-outline',
   fish: 'fish-outline',
+  elasmobranch: 'fish-outline',
   spawning: 'fish-outline',
   firefly: 'bug-outline',
   insect: 'bug-outline',
+  cicada: 'bug-outline',
 };
 
 interface Props {
