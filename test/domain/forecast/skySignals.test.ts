@@ -116,6 +116,14 @@ describe('skyObject', () => {
     assert.deepEqual(window.caveats, ['cameraOnly']);
   });
 
+  it("ends Venus's morning window at sunrise", () => {
+    const window = getFirstWindow(
+      createSkyEntry('venus', { kind: 'planet' }, LONDON),
+    );
+
+    assertTimeNear(window.end, '2027-01-08T08:04Z', 15);
+  });
+
   it("computes Jupiter's opposition of 2027-02-11", () => {
     const window = getFirstWindow(
       createSkyEntry('jupiter', { kind: 'opposition' }, LONDON),

@@ -7,6 +7,7 @@ import {
 } from '../../astronomy/skyBrightness';
 import type { SignalModelOf } from '../../catalog/signalModels';
 import { clampValue } from '../../utils/clampValue';
+import { RISE_ALTITUDE_DEG } from '../timeOfDay';
 import type { Signal, SignalContext, SignalFunction } from './signalTypes';
 import { trackSkyEvent } from './skyEvents';
 
@@ -43,6 +44,10 @@ export function createSkyObjectSignal(
   );
 
   return (sample) => {
+    const isSunUp = sample.sun.altitudeDeg >= RISE_ALTITUDE_DEG;
+    if (isSunUp && event.kind !== 'moonPhase') {
+      return null;
+    }
     const state = getEventState(sample);
     if (!state) {
       return null;
