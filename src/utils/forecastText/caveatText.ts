@@ -38,7 +38,7 @@ function describeCaveat(
     case 'cameraOnly':
       return "Your eyes won't pick this up. A camera on a long exposure might.";
     case 'lowHorizon':
-      return `This stays low in the sky, so you need an open view to the ${getCompassPoint(target?.azimuthDeg ?? 0).name}.`;
+      return `This is low in the sky at the best time, so you need an open view to the ${getCompassPoint(target?.azimuthDeg ?? 0).name}.`;
     case 'moonlit': {
       const until = conditions.moonsetAt
         ? ` until ${formatter.formatTime(conditions.moonsetAt)}`
