@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { settingsSchema } from '../../server/src/settings';
+import { parseSettings } from '../../server/src/utils/parseSettings';
 
 const DEV_DATABASE_NAME = 'earthshine_dev';
 const DEFAULT_HOST_BY_PLATFORM: Partial<Record<NodeJS.Platform, string>> = {
@@ -13,16 +15,21 @@ export interface TemporaryDatabase {
   drop(): Promise<void>;
 }
 
-/** Returns `DATABASE_URL`, or else the address at which `psql` would look. */
+/** Returns `DATABASE_URL`, or else the address at which `psql` would look. The default user is `psql`'s too. */
 export function getDevDatabaseUrl(): string {
   const { DATABASE_URL, PGHOST, PGUSER } = process.env;
   const host =
     PGHOST || DEFAULT_HOST_BY_PLATFORM[process.platform] || 'localhost';
-  const user = PGUSER || userInfo().username;
-  return (
-    DATABASE_URL ||
-    `postgresql:///${DEV_DATABASE_NAME}?${new URLSearchParams({ host, user })}`
-  );
+  const settings = parseSettings(settingsSchema.pick({ DATABASE_URL: true }), {
+    DATABASE_URL:
+      DATABASE_URL ||
+      `postgresql:///${DEV_DATABASE_NAME}?${new URLSearchParams({ host })}`,
+  });
+  const url = new URL(settings.DATABASE_URL);
+  if (!url.username && !url.searchParams.has('user')) {
+    url.searchParams.set('user', PGUSER || userInfo().username);
+  }
+  return url.href;
 }
 
 function replaceDatabaseName(
