@@ -1,10 +1,10 @@
 import { rangeQuerySchema } from '@earthshine/domain/fieldClock/fieldClockApi';
 import { listMeteorPeaks } from '@earthshine/domain/fieldClock/meteorPeaks';
-import { forecastQuerySchema } from '@earthshine/domain/forecast/forecastApi';
 import { Router } from 'express';
 import type { AppDependencies } from '../dependencies';
 import { parseInput } from '../http/parseInput';
 import { computeTideTable } from '../tides/tideTable';
+import { createCachedAreaHandler } from '../utils/cachedAreaHandler';
 import { computeTopWindowList } from './topWindowList';
 
 export function createFieldClockRouter(dependencies: AppDependencies): Router {
@@ -23,10 +23,10 @@ export function createFieldClockRouter(dependencies: AppDependencies): Router {
     });
   });
 
-  router.get('/top-windows', async (request, response) => {
-    const area = parseInput(forecastQuerySchema, request.query);
-    response.json(await computeTopWindowList(dependencies, area));
-  });
+  router.get(
+    '/top-windows',
+    createCachedAreaHandler(dependencies, computeTopWindowList),
+  );
 
   return router;
 }

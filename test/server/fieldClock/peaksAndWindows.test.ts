@@ -94,6 +94,15 @@ describe('GET /top-windows', () => {
     );
   });
 
+  it('does not serve a cached list after the weather has changed', async () => {
+    fixture.setConditions({ cloudCoverPct: 0 });
+    const clearItems = await fetchItems('/top-windows', BRISTOL);
+
+    fixture.setConditions({ cloudCoverPct: 100 });
+
+    assert.notDeepEqual(await fetchItems('/top-windows', BRISTOL), clearItems);
+  });
+
   it('returns no unlikely window', async () => {
     fixture.setConditions({ cloudCoverPct: 100 });
 
