@@ -7,6 +7,7 @@ import type {
   NextDate,
 } from '@earthshine/domain/catalog/outlookApi';
 import type { Formatter } from '@earthshine/domain/format/Formatter';
+import { DAY_MS } from '@earthshine/domain/time/durations';
 import { toOffsetDateTime } from '@earthshine/domain/time/timeZone';
 
 const LABEL_BY_KIND = {
@@ -29,19 +30,42 @@ export function formatSiteRegion({
     .join(', ');
 }
 
+function formatDateRange(
+  start: number,
+  end: number,
+  formatter: Formatter,
+): string {
+  const dates = [start, end].map((time) => formatter.formatDate(time));
+  return [...new Set(dates)].join(' – ');
+}
+
 /** `formatter` must use the time zone of `date`. */
 export function formatNextDate(
   { kind, start, end, bestAt }: NextDate,
   formatter: Formatter,
 ): string {
-  if (kind === 'cycleYear') {
-    return formatter.toLocalDateTime(bestAt).format('MMMM YYYY');
+  const startTime = Date.parse(start);
+  const endTime = Date.parse(end);
+  switch (kind) {
+    case 'cycleYear':
+      return formatter.toLocalDateTime(bestAt).format('MMMM YYYY');
+    case 'tide':
+    case 'lunarCycle':
+      return formatDateRange(startTime, endTime, formatter);
+    case 'sunAlignment':
+      return startTime <= formatter.now
+        ? `Until ${formatter.formatDate(endTime)}`
+        : formatDateRange(startTime, endTime, formatter);
+    case 'moonAlignment':
+      // A night has the date of its evening.
+      return formatDateRange(
+        startTime - DAY_MS / 2,
+        endTime - DAY_MS / 2,
+        formatter,
+      );
+    default:
+      return formatter.formatDate(bestAt);
   }
-  const times =
-    kind === 'tide' || kind === 'lunarCycle' ? [start, end] : [bestAt];
-  return [...new Set(times.map((time) => formatter.formatDate(time)))].join(
-    ' – ',
-  );
 }
 
 /** `formatter` must use the time zone of `date`. */
@@ -58,6 +82,9 @@ export function describeNextDate(date: NextDate, formatter: Formatter): string {
       return `Best ${formatter.formatDate(date.bestAt)} at ${bestTime}, on a ${formatter.formatHeight(date.tideHeightM ?? 0)} tide`;
     case 'lunarCycle':
       return 'Timed by the moon';
+    case 'sunAlignment':
+    case 'moonAlignment':
+      return `Around ${bestTime} on ${formatter.formatDate(date.bestAt)}`;
     case 'cycleYear':
       return 'Expected peak of its cycle';
     default:

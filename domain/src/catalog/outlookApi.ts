@@ -20,10 +20,12 @@ const nextDateSchema = z.object({
     'cycleYear',
     'newMoon',
     'fullMoon',
+    'sunAlignment',
+    'moonAlignment',
   ]),
   start: isoTimeSchema,
   end: isoTimeSchema,
-  /** The best instant under a clear sky; for tides, that of the most extreme one. */
+  /** The best instant under a clear sky; for tides, that of the most extreme one; for alignments, that of the middle day. */
   bestAt: isoTimeSchema,
   /** The zone of the site, with the UTC offsets around `start`. */
   timeZoneRules: timeZoneRulesSchema,

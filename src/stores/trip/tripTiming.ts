@@ -26,6 +26,7 @@ const MONTHLY_KINDS: NextDate['kind'][] = [
   'newMoon',
   'fullMoon',
   'lunarCycle',
+  'moonAlignment',
   'tide',
 ];
 
@@ -35,8 +36,14 @@ function getLocalBestTime({ bestAt, timeZoneRules }: NextDate): Dayjs {
   return toLocalDateTime(Date.parse(bestAt), timeZoneRules);
 }
 
-function toDateTiming(date: NextDate): TripTiming {
-  return { kind: 'date', start: getLocalBestTime(date), date };
+/** A run of days whose best one has passed starts today. */
+function toDateTiming(date: NextDate, today: Dayjs): TripTiming {
+  const bestTime = getLocalBestTime(date);
+  return {
+    kind: 'date',
+    start: bestTime.isBefore(today) ? today : bestTime,
+    date,
+  };
 }
 
 /** Uses the first peak month that is not before the month of `earliest`. */
@@ -57,15 +64,16 @@ function toSeasonTiming(season: Season, earliest: Dayjs): TripTiming {
 function selectBestDate(
   { season, hasVaryingMonths }: Outlook,
   dates: NextDate[],
+  today: Dayjs,
 ): TripTiming {
   if (!season || hasVaryingMonths || !MONTHLY_KINDS.includes(dates[0].kind)) {
-    return toDateTiming(dates[0]);
+    return toDateTiming(dates[0], today);
   }
   const peakDate = dates.find((date) =>
     season.peakMonths.includes(getLocalBestTime(date).month() + 1),
   );
   return peakDate
-    ? toDateTiming(peakDate)
+    ? toDateTiming(peakDate, today)
     : toSeasonTiming(season, getLocalBestTime(dates[0]));
 }
 
@@ -95,7 +103,7 @@ export function getTripTiming(
     ({ end }) => Date.parse(end) >= now,
   );
   if (upcomingDates.length > 0) {
-    return selectBestDate(outlook, upcomingDates);
+    return selectBestDate(outlook, upcomingDates, today);
   }
   const eclipse = globalEclipses.find(
     ({ greatestAt }) => Date.parse(greatestAt) >= now,

@@ -45,6 +45,15 @@ it('prefers a spring tide in a peak month to an earlier one', () => {
   expect(getStart(dates).format('YYYY-MM-DD')).toBe('2027-03-23');
 });
 
+it('lists a run of days that is past its middle under the current month', () => {
+  const date = {
+    ...createDate('sunAlignment', '2026-12-22'),
+    end: '2027-01-16',
+  };
+
+  expect(getStart([date]).format('YYYY-MM')).toBe('2027-01');
+});
+
 it('skips a date that has passed', () => {
   const dates = [
     createDate('showerPeak', '2027-01-03'),

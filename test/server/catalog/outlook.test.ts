@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { HOUR_MS } from '@earthshine/domain/time/durations';
+import { DAY_MS, HOUR_MS } from '@earthshine/domain/time/durations';
 import { toIsoTime } from '@earthshine/domain/time/isoTime';
-import { getUtcOffsetMinutes } from '@earthshine/domain/time/timeZone';
+import {
+  getUtcOffsetMinutes,
+  toLocalDateTime,
+} from '@earthshine/domain/time/timeZone';
 import { BRISTOL, LONDON, LOS_ANGELES, TROMSO } from '../../support/positions';
 import {
   createServerFixture,
@@ -10,6 +13,7 @@ import {
 } from '../../support/server/serverFixture';
 
 const LUXOR = { lat: 25.69, lon: 32.64 };
+const HONOLULU = { lat: 21.31, lon: -157.86 };
 const fixture = createServerFixture();
 
 async function fetchBody(path, query) {
@@ -33,6 +37,8 @@ for (const [phenomenonId, position, expectedDate] of [
   ['california-grunion-run', LOS_ANGELES, '2027-03'],
   ['cicada-brood-x', LONDON, '2038'],
   ['milky-way-core', LOS_ANGELES, '2027-02-06'],
+  ['yosemite-firefall', LOS_ANGELES, '2027-02-20'],
+  ['yosemite-moonbow', LOS_ANGELES, '2027-04-21'],
 ]) {
   it(`dates the next ${phenomenonId} to ${expectedDate}`, async () => {
     const { nextDates } = await fetchOutlook(phenomenonId, position);
@@ -62,6 +68,56 @@ for (const [phenomenonId, position, expectedDate] of [
     }
   });
 }
+
+function countDaysFromDate(time, timeZoneRules, date) {
+  const localDate = toLocalDateTime(Date.parse(time), timeZoneRules).startOf(
+    'day',
+  );
+  return Math.abs(localDate.valueOf() - Date.parse(date)) / DAY_MS;
+}
+
+// docs/explore.md names the sources.
+for (const [phenomenonId, siteId, firstDate, lastDate] of [
+  ['midnight-sun', 'north-cape', '2027-05-13', '2027-07-29'],
+  ['polar-night', 'tromso', '2027-11-25', '2028-01-17'],
+  ['martinsloch-sun', 'elm', '2016-03-12', '2016-03-14'],
+  ['cumberland-falls-moonbow', 'cumberland-falls', '2022-07-11', '2022-07-15'],
+  ['staircase-to-the-moon', 'broome', '2022-05-17', '2022-05-19'],
+]) {
+  it(`is within a day of the published first and last date of ${phenomenonId}`, async () => {
+    fixture.setConditions({
+      now: toIsoTime(Date.parse(firstDate) - 10 * DAY_MS),
+    });
+
+    const { nextDates } = await fetchOutlook(phenomenonId, { siteId });
+
+    const [{ start, end, timeZoneRules }] = nextDates;
+    assert.ok(countDaysFromDate(start, timeZoneRules, firstDate) <= 1, start);
+    assert.ok(countDaysFromDate(end, timeZoneRules, lastDate) <= 1, end);
+  });
+}
+
+it('lists the sun alignments of one year', async () => {
+  const { nextDates } = await fetchOutlook('zero-shadow-day', HONOLULU);
+
+  assert.deepEqual(
+    nextDates.map(({ bestAt }) => bestAt.slice(0, 7)),
+    ['2027-05', '2027-07'],
+  );
+});
+
+it("lists next year's sun alignment in the hour after this year's has ended", async () => {
+  const [{ end }] = (await fetchOutlook('yosemite-firefall')).nextDates;
+  fixture.setConditions({ now: toIsoTime(Date.parse(end) + HOUR_MS) });
+
+  const { nextDates } = await fetchOutlook('yosemite-firefall');
+
+  assert.match(nextDates[0].start, /^2028-02/);
+});
+
+it('has no dates for a sun alignment that occurs on every day of its season', async () => {
+  assert.equal((await fetchOutlook('uluru-sunset-glow')).nextDates, null);
+});
 
 it('omits a lunar eclipse that is below the horizon', async () => {
   const { nextDates } = await fetchOutlook('total-lunar-eclipse', LOS_ANGELES);

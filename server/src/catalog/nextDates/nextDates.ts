@@ -16,6 +16,7 @@ import { LRUCache } from 'lru-cache';
 import { describePoint } from '../../places/places';
 import { listClearSkyWindows } from './clearSkyWindows';
 import { createSchedule } from './schedule';
+import { sampleRunWindows } from './sunAlignments';
 
 const YEAR_MS = 365.25 * DAY_MS;
 /** Ends the search for a frequent event that is never visible from a site. */
@@ -40,17 +41,24 @@ function getSlotRank({ score, signal: { evidence } }: ScoredSlot): number {
   return evidence.tideKind === 'high' ? evidence.heightM : -evidence.heightM;
 }
 
+/** The days of an alignment score alike, so the middle one represents them. */
+function findBestSlot(windows: ScoredWindow[]): ScoredSlot {
+  const peaks = windows.map(({ peak }) => peak);
+  if (peaks[0].signal.evidence.kind === 'alignment') {
+    return peaks[Math.floor(peaks.length / 2)];
+  }
+  return peaks.reduce((result, peak) =>
+    getSlotRank(peak) > getSlotRank(result) ? peak : result,
+  );
+}
+
 function toNextDate(
   kind: NextDate['kind'],
   site: Site,
   windows: ScoredWindow[],
 ): NextDate {
   const { start } = windows[0];
-  const best = windows
-    .map(({ peak }) => peak)
-    .reduce((result, peak) =>
-      getSlotRank(peak) > getSlotRank(result) ? peak : result,
-    );
+  const best = findBestSlot(windows);
   const { evidence } = best.signal;
   const { timeZone, utcOffsets } = describePoint(site, start);
   return {
@@ -85,7 +93,10 @@ async function computeDates(
   for await (const occurrence of schedule.occurrences) {
     if (hasOverlap(occurrence, range) && isInSeason(occurrence)) {
       await yieldToEventLoop();
-      const windows = listClearSkyWindows(phenomenon, site, occurrence);
+      const windows =
+        schedule.kind === 'sunAlignment'
+          ? await sampleRunWindows(phenomenon, site, occurrence)
+          : listClearSkyWindows(phenomenon, site, occurrence);
       scoredCount += 1;
       if (windows.length > 0) {
         dates.push(toNextDate(schedule.kind, site, windows));

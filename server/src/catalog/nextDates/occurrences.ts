@@ -13,6 +13,7 @@ import {
   isQualifyingTide,
   requireSiteTide,
 } from '@earthshine/domain/forecast/signals/tide';
+import { toDegrees } from '@earthshine/domain/geo/angles';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@earthshine/domain/time/durations';
 import { floorTime, type Interval } from '@earthshine/domain/time/interval';
 import { memoizeFunction } from '@earthshine/domain/utils/memoize';
@@ -25,6 +26,8 @@ const MAX_TIDE_GAP_MS = 26 * HOUR_MS;
 const MAX_TIDE_RUN_MS = 14 * DAY_MS;
 /** The moon is up to this far from its geocentric position. */
 const MAX_LUNAR_PARALLAX_DEG = 1;
+/** The moon's phase angle changes slowest at apogee. */
+const MIN_PHASE_SPEED_DEG_PER_MS = 10.5 / DAY_MS;
 
 /** The intervals in which an event takes place, ascending. It may be invisible from a site. */
 export type Occurrences = AsyncIterable<Interval> | Iterable<Interval>;
@@ -169,6 +172,22 @@ export function generateLunarCycles(
       start: time + (firstDay - 1) * DAY_MS,
       end: time + (lastDay + 1) * DAY_MS,
     }),
+  );
+}
+
+/** Generates the time around each full moon in which the moon can be bright enough. */
+export function generateMoonlitRuns(
+  { minMoonIlluminationPct = 0 }: SignalModelOf<'alignment'>,
+  range: Interval,
+): Occurrences {
+  const maxPhaseAngleDeg = toDegrees(
+    Math.acos(minMoonIlluminationPct / 50 - 1),
+  );
+  const marginMs = Math.ceil(maxPhaseAngleDeg / MIN_PHASE_SPEED_DEG_PER_MS);
+  return generateEvents(
+    { start: range.start - marginMs, end: range.end },
+    (start) => findNextMoonPhase('full', start),
+    (time) => ({ start: time - marginMs, end: time + marginMs }),
   );
 }
 

@@ -10,7 +10,10 @@ import {
   requireSkyObjectId,
   type Site,
 } from '@earthshine/domain/catalog/phenomenon';
-import type { SkyEvent } from '@earthshine/domain/catalog/signalModels';
+import type {
+  SignalModelOf,
+  SkyEvent,
+} from '@earthshine/domain/catalog/signalModels';
 import { isAngleInRange } from '@earthshine/domain/geo/angles';
 import type { Interval } from '@earthshine/domain/time/interval';
 import {
@@ -19,9 +22,11 @@ import {
   generateEclipses,
   generateEvents,
   generateLunarCycles,
+  generateMoonlitRuns,
   generateTideRuns,
   type Occurrences,
 } from './occurrences';
+import { listSunAlignmentRuns } from './sunAlignments';
 
 export interface Schedule {
   kind: NextDate['kind'];
@@ -79,6 +84,22 @@ function createSkyEventSchedule(
   }
 }
 
+function createAlignmentSchedule(
+  model: SignalModelOf<'alignment'>,
+  phenomenon: Phenomenon,
+  site: Site,
+  range: Interval,
+): Schedule | null {
+  if (model.body === 'moon') {
+    return {
+      kind: 'moonAlignment',
+      occurrences: generateMoonlitRuns(model, range),
+    };
+  }
+  const runs = listSunAlignmentRuns(model, phenomenon, site, range.start);
+  return runs && { kind: 'sunAlignment', occurrences: runs };
+}
+
 function createModelSchedule(
   phenomenon: Phenomenon,
   site: Site,
@@ -115,6 +136,8 @@ function createModelSchedule(
             occurrences: generateCyclePeaks(model, phenomenon, site, range),
           }
         : null;
+    case 'alignment':
+      return createAlignmentSchedule(model, phenomenon, site, range);
     case 'skyObject':
       return createSkyEventSchedule(model.event, phenomenon, range);
     default:
