@@ -1,5 +1,6 @@
+import { KM_PER_DISTANCE_UNIT } from '@earthshine/domain/format/formatOptions';
 import type { Formatter } from '@earthshine/domain/format/Formatter';
-import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@earthshine/domain/geo/radius';
+import { RADIUS_CHOICES, roundRadiusKm } from '@earthshine/domain/geo/radius';
 import Slider from '@react-native-community/slider';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,19 +8,12 @@ import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Text } from './Text';
 
-const STEP_KM = 50;
-
 interface Props {
   label: string;
   radiusKm: number;
   formatter: Formatter;
   /** Called when the thumb is released, and after each adjustment with a screen reader. */
   onChange(radiusKm: number): void;
-}
-
-/** On iOS, a drag reports values between the steps. */
-function roundToStep(radiusKm: number): number {
-  return STEP_KM * Math.round(radiusKm / STEP_KM);
 }
 
 export function RadiusSlider({
@@ -31,13 +25,20 @@ export function RadiusSlider({
   const { colors } = useTheme();
   const [draftRadiusKm, setDraftRadiusKm] = useState<number | null>(null);
   const valueText = formatter.formatDistance(draftRadiusKm ?? radiusKm);
+  const { min, max, step } = RADIUS_CHOICES[formatter.units];
+  const kmPerUnit = KM_PER_DISTANCE_UNIT[formatter.units];
+
+  /** `value` is in the user's unit. On iOS, a drag reports values between the steps. */
+  function toRadiusKm(value: number): number {
+    return roundRadiusKm(value * kmPerUnit, formatter.units);
+  }
 
   function handleValueChange(value: number): void {
     // A screen reader changes the value with no `onSlidingStart` or `onSlidingComplete`.
     if (draftRadiusKm === null) {
-      onChange(roundToStep(value));
+      onChange(toRadiusKm(value));
     } else {
-      setDraftRadiusKm(roundToStep(value));
+      setDraftRadiusKm(toRadiusKm(value));
     }
   }
 
@@ -50,15 +51,15 @@ export function RadiusSlider({
       <Slider
         accessibilityLabel={label}
         accessibilityValue={{ text: valueText }}
-        minimumValue={MIN_RADIUS_KM}
-        maximumValue={MAX_RADIUS_KM}
-        step={STEP_KM}
-        value={radiusKm}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        value={Math.round(radiusKm / kmPerUnit)}
         tapToSeek
         onSlidingStart={() => setDraftRadiusKm(radiusKm)}
         onValueChange={handleValueChange}
         onSlidingComplete={(value) => {
-          onChange(roundToStep(value));
+          onChange(toRadiusKm(value));
           setDraftRadiusKm(null);
         }}
         minimumTrackTintColor={colors.primaryButton}
@@ -68,10 +69,10 @@ export function RadiusSlider({
       />
       <View style={styles.row} aria-hidden>
         <Text variant="caption" color="textMuted">
-          {formatter.formatDistance(MIN_RADIUS_KM)}
+          {formatter.formatDistance(min * kmPerUnit)}
         </Text>
         <Text variant="caption" color="textMuted">
-          {formatter.formatDistance(MAX_RADIUS_KM)}
+          {formatter.formatDistance(max * kmPerUnit)}
         </Text>
       </View>
     </View>

@@ -7,7 +7,7 @@ export function useSearchArea(): ForecastQuery | null {
   return (
     places.currentPosition && {
       ...places.currentPosition,
-      radiusKm: preferences.values.radiusKm,
+      radiusKm: preferences.radiusKm,
     }
   );
 }

@@ -7,6 +7,7 @@ import {
 import {
   DEFAULT_RADIUS_KM,
   radiusKmSchema,
+  roundRadiusKm,
 } from '@earthshine/domain/geo/radius';
 import { makeAutoObservable, runInAction } from 'mobx';
 import { z } from 'zod';
@@ -48,6 +49,11 @@ export class PreferencesStore {
       this.values.units ??
       (this.locale.usesMetricSystem() ? 'metric' : 'imperial')
     );
+  }
+
+  /** The search radius, as a round number in `units`. */
+  get radiusKm(): number {
+    return roundRadiusKm(this.values.radiusKm, this.units);
   }
 
   get timeFormat(): TimeFormat {

@@ -6,9 +6,12 @@ import {
   type TimeZoneRules,
   toOffsetDateTime,
 } from '../time/timeZone';
-import type { TimeFormat, Units } from './formatOptions';
+import {
+  KM_PER_DISTANCE_UNIT,
+  type TimeFormat,
+  type Units,
+} from './formatOptions';
 
-const KM_PER_MILE = 1.609344;
 const METERS_PER_FOOT = 0.3048;
 
 export interface FormatSettings {
@@ -28,15 +31,17 @@ export class Formatter {
     return this.settings.now;
   }
 
+  get units(): Units {
+    return this.settings.units;
+  }
+
   get timeFormat(): TimeFormat {
     return this.settings.timeFormat;
   }
 
   formatDistance(distanceKm: number): string {
-    const isMetric = this.settings.units === 'metric';
-    const distance = Math.round(
-      isMetric ? distanceKm : distanceKm / KM_PER_MILE,
-    );
+    const isMetric = this.units === 'metric';
+    const distance = Math.round(distanceKm / KM_PER_DISTANCE_UNIT[this.units]);
     return `${distance.toLocaleString('en-US')} ${isMetric ? 'km' : 'mi'}`;
   }
 
@@ -52,7 +57,7 @@ export class Formatter {
   }
 
   formatHeight(heightM: number): string {
-    const isMetric = this.settings.units === 'metric';
+    const isMetric = this.units === 'metric';
     const height = isMetric ? heightM : heightM / METERS_PER_FOOT;
     // `toFixed` alone would format −0.04 as "-0.0".
     return `${(Math.round(10 * height) / 10).toFixed(1)} ${isMetric ? 'm' : 'ft'}`;

@@ -1,5 +1,6 @@
 import { MAX_SEARCH_LENGTH } from '@earthshine/domain/places/placesApi';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ErrorMessage } from '../../components/ErrorText';
@@ -26,7 +27,7 @@ import { useCatalogFilters } from './useCatalogFilters';
 
 type Editor = 'sheet' | 'placePicker';
 
-export function ExploreScreen(): ReactNode {
+export const ExploreScreen = observer((): ReactNode => {
   const {
     filters,
     inputText,
@@ -126,7 +127,7 @@ export function ExploreScreen(): ReactNode {
       )}
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: {

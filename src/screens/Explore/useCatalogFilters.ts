@@ -1,3 +1,4 @@
+import { roundRadiusKm } from '@earthshine/domain/geo/radius';
 import { MAX_SEARCH_LENGTH } from '@earthshine/domain/places/placesApi';
 import { reaction } from 'mobx';
 import { useEffect, useState } from 'react';
@@ -18,8 +19,9 @@ interface CatalogFilterState {
   updateFilters(changes: Partial<CatalogFilters>): void;
 }
 
+/** Call it in an `observer`. */
 export function useCatalogFilters(): CatalogFilterState {
-  const { session } = useRuntime();
+  const { session, preferences } = useRuntime();
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [inputText, setInputText] = useState('');
   const [isTyping, setTyping] = useState(false);
@@ -48,7 +50,10 @@ export function useCatalogFilters(): CatalogFilterState {
     setTyping(false);
   };
   return {
-    filters,
+    filters: {
+      ...filters,
+      radiusKm: roundRadiusKm(filters.radiusKm, preferences.units),
+    },
     inputText,
     isTyping,
     typeText: (text) => {

@@ -28,7 +28,7 @@ export const PlaceButton = observer(
       places.selectedPlace?.name ?? devicePlace?.name ?? 'Your location';
     const radiusText =
       showsRadius && width / fontScale >= MIN_WIDTH_FOR_RADIUS
-        ? ` · within ${formatter.formatDistance(preferences.values.radiusKm)}`
+        ? ` · within ${formatter.formatDistance(preferences.radiusKm)}`
         : '';
     const label = places.currentPosition
       ? placeName + radiusText

@@ -33,7 +33,7 @@ export const PlaceSheet = observer(
         />
         <RadiusSlider
           label="How far you'd travel"
-          radiusKm={preferences.values.radiusKm}
+          radiusKm={preferences.radiusKm}
           formatter={formatter}
           onChange={(radiusKm) => preferences.updateValues({ radiusKm })}
         />

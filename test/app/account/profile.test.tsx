@@ -21,8 +21,8 @@ it('applies the chosen units and time format to Today', async () => {
   await pressControl('radio', '12-hour');
   await pressButton('Back');
 
-  expect(await screen.findByText(/within 186 mi/)).toBeVisible();
-  expect(screen.getAllByText(/\d:\d\d [AP]M/)[0]).toBeVisible();
+  expect(await screen.findByText(/within 200 mi/)).toBeVisible();
+  expect((await screen.findAllByText(/\d:\d\d [AP]M/))[0]).toBeVisible();
 });
 
 it('applies the red light theme', async () => {
