@@ -6,6 +6,7 @@ import {
   PEAK_SHADOW,
   PEAK_SNOW,
   PINE,
+  REED,
   RIPPLE,
   TREE_CROWN,
   TREE_HIGHLIGHT,
@@ -246,4 +247,28 @@ export function Reflection({
     [1, 24, 0.8],
   ]);
   return <Repeat motif={glitter} at={[at]} color={color} opacity={0.9} />;
+}
+
+/** A stand of reeds in each bottom corner. */
+export function Reeds({ color }: { color: string }): ReactNode {
+  return (
+    <>
+      <Scatter
+        motif={REED}
+        count={9}
+        area={[0, 120, 84, 6]}
+        scale={[0.7, 1.3]}
+        degrees={[-6, 10]}
+        color={color}
+      />
+      <Scatter
+        motif={REED}
+        count={7}
+        area={[296, 120, 64, 6]}
+        scale={[0.7, 1.4]}
+        degrees={[-10, 6]}
+        color={color}
+      />
+    </>
+  );
 }

@@ -55,3 +55,11 @@ export const TREE_HIGHLIGHT = repeatMotif(PUFF, [
   [5, -39, 7],
   [15, -28, 4.5],
 ]);
+
+/** Its stalk is at the origin and its tip points up. */
+export const LEAF = 'M0,0 C-7,-5 -6,-15 0,-23 C6,-15 7,-5 0,0Z';
+export const ACACIA =
+  'M-2.5,0 Q0,-10 -2,-17 L-19,-31 C-26,-30 -36,-30 -42,-32 Q-38,-37 -28,-37 Q-22,-43 -10,-42 Q0,-47 11,-43 Q24,-44 29,-39 Q39,-39 43,-34 C36,-31 28,-32 21,-32 L2.5,-16 Q1.5,-8 3,0Z M-15,-31.5 L-1.4,-21 L-3,-33Z M-1,-33 L1.4,-20 L17,-32.4Z';
+/** In scene coordinates, from the top of the canvas to its bottom. */
+export const FOREST_TRUNKS =
+  'M30,-50 L44,-50 L47,120 L26,120Z M84,-50 L90,-50 L92,120 L82,120Z M270,-50 L277,-50 L279,120 L268,120Z M326,-50 L342,-50 L346,120 L323,120Z';

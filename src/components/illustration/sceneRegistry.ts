@@ -5,16 +5,24 @@ import { AmphibianScene } from './scenes/AmphibianScene';
 import { AuroraScene } from './scenes/AuroraScene';
 import { AutumnColorScene } from './scenes/AutumnColorScene';
 import { BatScene } from './scenes/BatScene';
+import { BearScene } from './scenes/BearScene';
+import { BigCatScene } from './scenes/BigCatScene';
 import { BioluminescenceScene } from './scenes/BioluminescenceScene';
 import { BirdScene } from './scenes/BirdScene';
 import { BlossomScene } from './scenes/BlossomScene';
+import { CicadaScene } from './scenes/CicadaScene';
 import { CloudScene } from './scenes/CloudScene';
+import { CraneScene } from './scenes/CraneScene';
 import { DeepSkyScene } from './scenes/DeepSkyScene';
+import { DolphinScene } from './scenes/DolphinScene';
 import { DuneScene } from './scenes/DuneScene';
 import { EarthshineScene } from './scenes/EarthshineScene';
 import { EclipseScene } from './scenes/EclipseScene';
+import { ElasmobranchScene } from './scenes/ElasmobranchScene';
+import { ElephantScene } from './scenes/ElephantScene';
 import { FireflyScene } from './scenes/FireflyScene';
 import { FishScene } from './scenes/FishScene';
+import { FlamingoScene } from './scenes/FlamingoScene';
 import { GeothermalScene } from './scenes/GeothermalScene';
 import { GlacierScene } from './scenes/GlacierScene';
 import { IceScene } from './scenes/IceScene';
@@ -28,15 +36,25 @@ import { MarineMammalScene } from './scenes/MarineMammalScene';
 import { MeteorShowerScene } from './scenes/MeteorShowerScene';
 import { MoonScene } from './scenes/MoonScene';
 import { OpticsScene } from './scenes/OpticsScene';
+import { PenguinScene } from './scenes/PenguinScene';
+import { PerchingBirdScene } from './scenes/PerchingBirdScene';
+import { PlainsHerdScene } from './scenes/PlainsHerdScene';
 import { PlanetScene } from './scenes/PlanetScene';
+import { PrimateScene } from './scenes/PrimateScene';
+import { RaptorScene } from './scenes/RaptorScene';
 import { ReptileScene } from './scenes/ReptileScene';
 import { SeabirdScene } from './scenes/SeabirdScene';
 import { SeaIceScene } from './scenes/SeaIceScene';
+import { SealScene } from './scenes/SealScene';
+import { ShorebirdScene } from './scenes/ShorebirdScene';
 import { SpawningScene } from './scenes/SpawningScene';
 import { StormScene } from './scenes/StormScene';
 import { TideScene } from './scenes/TideScene';
 import { TrailScene } from './scenes/TrailScene';
+import { TurtleScene } from './scenes/TurtleScene';
+import { WadingBirdScene } from './scenes/WadingBirdScene';
 import { WaterfallScene } from './scenes/WaterfallScene';
+import { WaterfowlScene } from './scenes/WaterfowlScene';
 import { WaveScene } from './scenes/WaveScene';
 import { WildflowerScene } from './scenes/WildflowerScene';
 
@@ -48,24 +66,24 @@ export const SCENES: Record<SceneName, ComponentType> = {
   aurora: AuroraScene,
   autumnColor: AutumnColorScene,
   bat: BatScene,
-  bear: MammalScene,
-  bigCat: MammalScene,
+  bear: BearScene,
+  bigCat: BigCatScene,
   bioluminescence: BioluminescenceScene,
   bird: BirdScene,
   blossom: BlossomScene,
-  cicada: InsectScene,
+  cicada: CicadaScene,
   cloud: CloudScene,
-  crane: BirdScene,
+  crane: CraneScene,
   deepSky: DeepSkyScene,
-  dolphin: MarineMammalScene,
+  dolphin: DolphinScene,
   dune: DuneScene,
   earthshine: EarthshineScene,
   eclipse: EclipseScene,
-  elasmobranch: FishScene,
-  elephant: MammalScene,
+  elasmobranch: ElasmobranchScene,
+  elephant: ElephantScene,
   firefly: FireflyScene,
   fish: FishScene,
-  flamingo: BirdScene,
+  flamingo: FlamingoScene,
   geothermal: GeothermalScene,
   glacier: GlacierScene,
   ice: IceScene,
@@ -79,25 +97,25 @@ export const SCENES: Record<SceneName, ComponentType> = {
   meteorShower: MeteorShowerScene,
   moon: MoonScene,
   optics: OpticsScene,
-  penguin: SeabirdScene,
-  perchingBird: BirdScene,
-  plainsHerd: MammalScene,
+  penguin: PenguinScene,
+  perchingBird: PerchingBirdScene,
+  plainsHerd: PlainsHerdScene,
   planet: PlanetScene,
-  primate: MammalScene,
-  raptor: BirdScene,
+  primate: PrimateScene,
+  raptor: RaptorScene,
   reptile: ReptileScene,
   seabird: SeabirdScene,
   seaIce: SeaIceScene,
-  seal: MarineMammalScene,
-  shorebird: BirdScene,
+  seal: SealScene,
+  shorebird: ShorebirdScene,
   spawning: SpawningScene,
   storm: StormScene,
   tide: TideScene,
   trail: TrailScene,
-  turtle: ReptileScene,
-  wadingBird: BirdScene,
+  turtle: TurtleScene,
+  wadingBird: WadingBirdScene,
   waterfall: WaterfallScene,
-  waterfowl: BirdScene,
+  waterfowl: WaterfowlScene,
   wave: WaveScene,
   wildflower: WildflowerScene,
 };

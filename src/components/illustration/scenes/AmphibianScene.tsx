@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import {
   GlowingDisc,
   Group,
+  Reeds,
   Reflection,
   Repeat,
   Scatter,
   Water,
 } from '../layers';
-import { DOT, PUFF, REED } from '../motifs';
+import { DOT, PUFF } from '../motifs';
 import { Disc, Shape, Stroke } from '../primitives';
 import { Scene } from '../Scene';
 
@@ -66,22 +67,7 @@ export function AmphibianScene(): ReactNode {
         <Disc x={12.4} y={-34} radius={3.8} color="#F6B83A" />
         <Disc x={12.8} y={-34} radius={2.2} color="#14200F" />
       </Group>
-      <Scatter
-        motif={REED}
-        count={6}
-        area={[0, 120, 60, 6]}
-        scale={[1.1, 1.8]}
-        degrees={[-6, 10]}
-        color="#0C2426"
-      />
-      <Scatter
-        motif={REED}
-        count={5}
-        area={[312, 120, 48, 6]}
-        scale={[1.4, 2.3]}
-        degrees={[-10, 6]}
-        color="#0C2426"
-      />
+      <Reeds color="#0C2426" />
     </Scene>
   );
 }
