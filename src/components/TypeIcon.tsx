@@ -1,7 +1,5 @@
-import type {
-  Family,
-  PhenomenonType,
-} from '@earthshine/domain/catalog/families';
+import type { ResponseFamily } from '@earthshine/domain/catalog/catalogApi';
+import type { PhenomenonType } from '@earthshine/domain/catalog/families';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
@@ -17,7 +15,7 @@ export const ICON_BY_TYPE: Record<PhenomenonType, IconName> = {
   fire: 'flame-outline',
 };
 
-const ICON_BY_FAMILY: Partial<Record<Family, IconName>> = {
+const ICON_BY_FAMILY: Partial<Record<ResponseFamily, IconName>> = {
   planet: 'planet-outline',
   moon: 'moon-outline',
   deepSky: 'telescope-outline',
@@ -54,7 +52,7 @@ const ICON_BY_FAMILY: Partial<Record<Family, IconName>> = {
 
 interface Props {
   type: PhenomenonType;
-  family?: Family;
+  family?: ResponseFamily;
 }
 
 export function TypeIcon({ type, family }: Props): ReactNode {

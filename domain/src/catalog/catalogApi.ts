@@ -1,9 +1,19 @@
 import { z } from 'zod';
+import { familySchema } from './families';
 import { catalogEntrySchema, siteEntrySchema, slugSchema } from './phenomenon';
+
+/** A family that the catalog gained after the app's release parses as `unknown`. */
+const responseFamilySchema = z
+  .enum([...familySchema.options, 'unknown'])
+  .catch('unknown');
+export type ResponseFamily = z.infer<typeof responseFamilySchema>;
 
 // Unlike the catalog file schemas, these drop unknown fields. The server
 // serializes with them, and an installed app accepts fields added later.
-const phenomenonFieldsSchema = z.object(catalogEntrySchema.shape);
+const phenomenonFieldsSchema = z.object({
+  ...catalogEntrySchema.shape,
+  family: responseFamilySchema,
+});
 
 export const siteSummarySchema = z.object({
   ...siteEntrySchema.pick({

@@ -1,4 +1,4 @@
-import type { Family } from '@earthshine/domain/catalog/families';
+import type { ResponseFamily } from '@earthshine/domain/catalog/catalogApi';
 import type { ComponentType } from 'react';
 import { AlignmentScene } from './scenes/AlignmentScene';
 import { AmphibianScene } from './scenes/AmphibianScene';
@@ -58,7 +58,8 @@ import { WaterfowlScene } from './scenes/WaterfowlScene';
 import { WaveScene } from './scenes/WaveScene';
 import { WildflowerScene } from './scenes/WildflowerScene';
 
-export type SceneName = Family | 'earthshine' | 'lookout' | 'journal' | 'trail';
+export type SceneName =
+  ResponseFamily | 'earthshine' | 'lookout' | 'journal' | 'trail';
 
 export const SCENES: Record<SceneName, ComponentType> = {
   alignment: AlignmentScene,
@@ -113,6 +114,7 @@ export const SCENES: Record<SceneName, ComponentType> = {
   tide: TideScene,
   trail: TrailScene,
   turtle: TurtleScene,
+  unknown: TrailScene,
   wadingBird: WadingBirdScene,
   waterfall: WaterfallScene,
   waterfowl: WaterfowlScene,
