@@ -1,7 +1,13 @@
 -- Up Migration
 
--- Incremented under the lock on this row, so that revisions commit in order.
-ALTER TABLE users ADD COLUMN sync_revision integer NOT NULL DEFAULT 0;
+-- A user's latest changes. Inserted under the lock on the user's row, so that revisions commit in order.
+CREATE TABLE sync_revisions (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  revision integer NOT NULL,
+  -- A restored database reuses the revisions that it lost, but not their checkpoints.
+  checkpoint uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
+  PRIMARY KEY (user_id, revision)
+);
 
 -- Every table of synced records has the first five columns.
 CREATE TABLE journal_entries (

@@ -1,7 +1,3 @@
-import {
-  type RemotePhoto,
-  remotePhotoSchema,
-} from '@earthshine/domain/journal/photoApi';
 import { MINUTE_MS } from '@earthshine/domain/time/durations';
 import type { AppServices } from '../services/AppServices';
 import { createTokenHeaders, hasErrorCode } from './client';
@@ -13,12 +9,11 @@ const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 export async function postPhoto(
   { api, signal }: SyncRun,
   form: FormData,
-): Promise<RemotePhoto> {
-  const response = await api.post('/photos', form, {
+): Promise<void> {
+  await api.post('/photos', form, {
     timeout: UPLOAD_TIMEOUT_MS,
     signal,
   });
-  return remotePhotoSchema.parse(response.data);
 }
 
 /** Also resolves when the photo is already gone. */

@@ -1,8 +1,6 @@
 import {
   type ChangesPage,
   changesPageSchema,
-  type RemoteRecord,
-  remoteRecordSchema,
 } from '@earthshine/domain/sync/syncApi';
 import { toIsoTime } from '@earthshine/domain/time/isoTime';
 import type { ApiClient } from './client';
@@ -23,31 +21,27 @@ interface RecordVersion {
 export async function fetchChanges(
   { api, signal }: SyncRun,
   path: string,
-  since: number,
+  params: { since: number; checkpoint: string | null },
 ): Promise<ChangesPage> {
-  const response = await api.get(path, { params: { since }, signal });
+  const response = await api.get(path, { params, signal });
   return changesPageSchema.parse(response.data);
 }
 
-/** Resolves to the latest version, which can be another device's. */
 export async function putRecord(
   { api, signal }: SyncRun,
   path: string,
   { id, updatedAt }: RecordVersion,
   fields: object,
-): Promise<RemoteRecord> {
+): Promise<void> {
   const body = { ...fields, updatedAt: toIsoTime(updatedAt) };
-  const response = await api.put(`${path}/${id}`, body, { signal });
-  return remoteRecordSchema.parse(response.data);
+  await api.put(`${path}/${id}`, body, { signal });
 }
 
-/** Resolves to the tombstone, or to a later version. */
 export async function deleteRecord(
   { api, signal }: SyncRun,
   path: string,
   { id, updatedAt }: RecordVersion,
-): Promise<RemoteRecord> {
+): Promise<void> {
   const params = { updatedAt: toIsoTime(updatedAt) };
-  const response = await api.delete(`${path}/${id}`, { params, signal });
-  return remoteRecordSchema.parse(response.data);
+  await api.delete(`${path}/${id}`, { params, signal });
 }

@@ -15,6 +15,8 @@ export const changesQuerySchema = z.object({
   /** The `revision` of the last page that the client has stored. Without it, tombstones are omitted. */
   since: revisionQuerySchema.optional(),
   cursor: revisionQuerySchema.optional(),
+  /** The `checkpoint` of that page. One that the server does not have gives a 410. */
+  checkpoint: recordIdSchema.optional(),
 });
 
 export const deletionQuerySchema = z.object({
@@ -39,6 +41,8 @@ export const changesPageSchema = z.object({
   /** In the order in which they changed. */
   items: z.array(remoteRecordSchema),
   revision: z.int(),
+  /** Identifies the account's latest change. Null before the first. */
+  checkpoint: z.string().nullable(),
   nextCursor: z.string().optional(),
   serverTime: isoTimeSchema,
 });

@@ -1,4 +1,5 @@
 import type { Database } from '../database/pool';
+import { insertRevision } from './revisionQueries';
 
 /** A union of literals, because the name is interpolated into SQL. */
 export type RecordTableName = 'journal_entries' | 'saved_places';
@@ -20,10 +21,6 @@ export interface RecordRow<Content> extends RecordVersion<Content> {
 }
 
 const COLUMNS = 'id, revision, updated_at AS "updatedAt", content';
-const NEXT_REVISION = `next_revision AS (
-  UPDATE users SET sync_revision = sync_revision + 1 WHERE id = $1
-  RETURNING sync_revision
-)`;
 
 export async function selectRecord<Content>(
   database: Database,
@@ -65,14 +62,14 @@ export async function upsertRecord<Content>(
   { userId, id }: RecordKey,
   { updatedAt, content }: RecordVersion<Content>,
 ): Promise<RecordRow<Content>> {
+  const revision = await insertRevision(database, userId);
   const { rows } = await database.query<RecordRow<Content>>(
-    `WITH ${NEXT_REVISION}
-     INSERT INTO ${table} (user_id, id, revision, updated_at, content)
-     SELECT $1, $2, sync_revision, $3, $4 FROM next_revision
+    `INSERT INTO ${table} (user_id, id, revision, updated_at, content)
+     VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (user_id, id)
-     DO UPDATE SET revision = excluded.revision, updated_at = $3, content = $4
+     DO UPDATE SET revision = $3, updated_at = $4, content = $5
      RETURNING ${COLUMNS}`,
-    [userId, id, updatedAt, content],
+    [userId, id, revision, updatedAt, content],
   );
   return rows[0];
 }
@@ -83,10 +80,9 @@ export async function incrementRevision(
   table: RecordTableName,
   { userId, id }: RecordKey,
 ): Promise<void> {
+  const revision = await insertRevision(database, userId);
   await database.query(
-    `WITH ${NEXT_REVISION}
-     UPDATE ${table} SET revision = sync_revision FROM next_revision
-     WHERE user_id = $1 AND id = $2`,
-    [userId, id],
+    `UPDATE ${table} SET revision = $3 WHERE user_id = $1 AND id = $2`,
+    [userId, id, revision],
   );
 }

@@ -20,6 +20,7 @@ import {
   selectChanges,
   selectRecord,
 } from './recordQueries';
+import { hasCheckpoint, selectLatestCheckpoint } from './revisionQueries';
 import {
   saveLatestVersion,
   type SyncedResource,
@@ -72,7 +73,17 @@ export function createSyncRouter<Content>(
 
   router.get(path, async (request, response) => {
     const { userId } = await requireAccountSession(dependencies, request);
-    const { since, cursor } = parseInput(changesQuerySchema, request.query);
+    const { since, cursor, checkpoint } = parseInput(
+      changesQuerySchema,
+      request.query,
+    );
+    if (checkpoint && !(await hasCheckpoint(pool, userId, checkpoint))) {
+      throw new ApiError(
+        410,
+        'checkpoint_unknown',
+        'checkpoint: unknown, so download again with since=0',
+      );
+    }
     const afterRevision = cursor ?? since ?? 0;
     const rows = await selectChanges<Content>(pool, table, {
       userId,
@@ -85,6 +96,8 @@ export function createSyncRouter<Content>(
     const page: ChangesPage = {
       items: await toRemoteRecords(pool, resource, userId, pageRows),
       revision,
+      // Read after `items`, so that any backup that has it also has them.
+      checkpoint: await selectLatestCheckpoint(pool, userId),
       nextCursor: rows.length > PAGE_SIZE ? String(revision) : undefined,
       serverTime: toIsoTime(clock.getTime()),
     };

@@ -3,19 +3,15 @@ import { deletePhoto, postPhoto } from '../../api/photos';
 import type { SyncRun } from '../../api/sync';
 import type { PhotoFiles } from '../../services/journalServices';
 import type { DeviceStatusStore } from '../DeviceStatusStore';
+import { pullChanges } from '../sync/exchangeRecords';
 import { isLiveRecord } from '../sync/localRecord';
 import { runTransfers } from '../sync/runTransfers';
 import { type EntryCollection, updatePhoto } from './journalEntry';
-import {
-  needsDeletion,
-  needsUpload,
-  type Photo,
-  toUploadedFields,
-} from './photo';
+import { needsDeletion, needsUpload, type Photo } from './photo';
 
 const MAX_RETRY_COUNT = 3;
 
-/** Sends the phone's added and removed photos to the server. */
+/** Sends the phone's added and removed photos to the server. The download after each transfer stores its result. */
 export class PhotoSync {
   private readonly retryCountsByPhotoId = new Map<string, number>();
 
@@ -67,10 +63,10 @@ export class PhotoSync {
       ?.content?.photos.find(({ id }) => id === photoId);
     if (photo && needsDeletion(photo)) {
       await deletePhoto(run, photo.remoteKey!);
-      await updatePhoto(this.collection, entryId, photoId, { remoteKey: null });
     } else if (photo && needsUpload(photo)) {
       await this.uploadPhoto(run, entryId, photo);
     }
+    await pullChanges(this.collection, run);
   }
 
   private async uploadPhoto(
@@ -83,13 +79,7 @@ export class PhotoSync {
     form.append('photoId', id);
     this.photoFiles.appendToForm(form, 'file', localUri!);
     try {
-      const { remoteKey } = await postPhoto(run, form);
-      await updatePhoto(
-        this.collection,
-        entryId,
-        id,
-        toUploadedFields(remoteKey),
-      );
+      await postPhoto(run, form);
     } catch (error) {
       const isInterrupted = run.signal.aborted || !this.deviceStatus.isActive;
       if (!(error instanceof RequestError) || isInterrupted) {

@@ -12,7 +12,7 @@ export const photoSchema = z.object({
   uploadState: z.enum(['pending', 'uploaded', 'failed']),
   /** Why the upload failed. */
   errorCode: z.string().nullable(),
-  /** A removed photo stays listed until the server has its tombstone: an upload whose response was lost can still appear there. */
+  /** A removed photo stays listed, because it can reappear on the server after a lost response or a restore. */
   isRemoved: z.boolean(),
 });
 export type Photo = z.infer<typeof photoSchema>;
@@ -35,10 +35,6 @@ export function createPhoto(
   return { id, width, height, localUri, isRemoved: false, ...PENDING_UPLOAD };
 }
 
-export function toUploadedFields(remoteKey: string): Partial<Photo> {
-  return { remoteKey, uploadState: 'uploaded', errorCode: null };
-}
-
 export function needsUpload({ isRemoved, uploadState }: Photo): boolean {
   return !isRemoved && uploadState === 'pending';
 }
@@ -51,7 +47,7 @@ export function hasFailed({ isRemoved, uploadState }: Photo): boolean {
   return !isRemoved && uploadState === 'failed';
 }
 
-/** Returns the union of both sides' photos, without those that have a tombstone, whichever side's entry is later. */
+/** Returns the union of both sides' photos, whichever side's entry is later. A removal on either side wins. */
 export function mergePhotos(
   localPhotos: Photo[],
   remote: Pick<RemoteEntry, 'photos' | 'removedPhotoIds'>,
@@ -59,18 +55,20 @@ export function mergePhotos(
   const newPhotos = remote.photos
     .filter(({ id }) => !localPhotos.some((photo) => photo.id === id))
     .map((remotePhoto) => createPhoto(remotePhoto.id, remotePhoto, null));
-  return [...localPhotos, ...newPhotos]
-    .filter(({ id }) => !remote.removedPhotoIds.includes(id))
-    .flatMap((photo) => {
-      const remotePhoto = remote.photos.find(({ id }) => id === photo.id);
-      if (remotePhoto) {
-        return { ...photo, ...toUploadedFields(remotePhoto.remoteKey) };
-      }
-      if (photo.remoteKey === null) {
-        return photo;
-      }
-      // The server deleted it with its entry, which a later edit restores.
-      const isUnavailable = photo.localUri === null && !photo.isRemoved;
-      return isUnavailable ? [] : { ...photo, ...PENDING_UPLOAD };
-    });
+  return [...localPhotos, ...newPhotos].flatMap((photo) => {
+    if (remote.removedPhotoIds.includes(photo.id)) {
+      return { ...photo, isRemoved: true, remoteKey: null };
+    }
+    const remotePhoto = remote.photos.find(({ id }) => id === photo.id);
+    if (remotePhoto) {
+      const { remoteKey } = remotePhoto;
+      return { ...photo, remoteKey, uploadState: 'uploaded', errorCode: null };
+    }
+    if (photo.remoteKey === null) {
+      return photo;
+    }
+    // The server deleted it with its entry, which a later edit restores.
+    const isUnavailable = photo.localUri === null && !photo.isRemoved;
+    return isUnavailable ? [] : { ...photo, ...PENDING_UPLOAD };
+  });
 }

@@ -1,18 +1,9 @@
-import type {
-  ChangesPage,
-  RemoteRecord,
-} from '@earthshine/domain/sync/syncApi';
+import type { ChangesPage } from '@earthshine/domain/sync/syncApi';
 import { compareStructural, observable, runInAction } from 'mobx';
 import { z } from 'zod';
 import type { AppServices } from '../../services/AppServices';
 import { PersistedValue } from '../PersistedValue';
 import type { SessionStore } from '../SessionStore';
-import {
-  advancePosition,
-  downloadPositionSchema,
-  hasLostChanges,
-  START_POSITION,
-} from './downloadPosition';
 import {
   isLiveRecord,
   type LiveRecord,
@@ -22,13 +13,19 @@ import {
 } from './localRecord';
 import { RecordTable } from './RecordTable';
 
-const progressSchema = downloadPositionSchema.extend({
+const progressSchema = z.object({
   /** The account that synced last. It outlives an expired session, but not a sign-out. */
   accountId: z.string().nullable(),
+  /** Every change up to this revision is stored. Null before the first page. */
+  revision: z.number().nullable(),
+  /** A server that has this checkpoint has every record that is marked as synced. */
+  checkpoint: z.string().nullable(),
   /** The server's clock minus the phone's. */
   clockOffsetMs: z.number(),
 });
 type Progress = z.infer<typeof progressSchema>;
+
+const START_POSITION = { revision: null, checkpoint: null };
 
 type Services = Pick<AppServices, 'storage' | 'clock' | 'crashReporter'>;
 
@@ -56,8 +53,9 @@ export class SyncedCollection<Content> {
     });
   }
 
-  get revision(): number {
-    return this.progress.revision;
+  get downloadPosition(): { since: number; checkpoint: string | null } {
+    const { revision, checkpoint } = this.progress;
+    return { since: revision ?? 0, checkpoint };
   }
 
   /** The account whose records are shown, also while its session is expired. Null for a guest. */
@@ -70,8 +68,7 @@ export class SyncedCollection<Content> {
     const { accountId } = this.session;
     return (
       accountId !== null &&
-      (this.progress.accountId !== accountId ||
-        this.progress.fullDownloadAt === START_POSITION.fullDownloadAt)
+      (this.progress.accountId !== accountId || this.progress.revision === null)
     );
   }
 
@@ -157,50 +154,16 @@ export class SyncedCollection<Content> {
     );
   }
 
-  /** Stores the responses to uploads. The next download must include the last of them. */
-  async mergeUploads(
+  /** Stores the checkpoint first and the revision last, so that both stay true after an interruption. */
+  async mergePage(
     accountId: string,
-    remotes: RemoteRecord[],
+    { items, revision, checkpoint, serverTime }: ChangesPage,
   ): Promise<void> {
-    if (remotes.length > 0) {
-      const { id, updatedAt } = remotes[remotes.length - 1];
-      await this.saveProgress({ lastChange: { id, updatedAt } });
-      await this.mergeRecords(accountId, remotes);
-    }
-  }
-
-  /**
-   * Resolves to true when another page is to be downloaded. Stores the revision
-   * last, so that an interrupted page is downloaded again.
-   */
-  async mergePage(accountId: string, page: ChangesPage): Promise<boolean> {
     const clockOffsetMs =
-      Date.parse(page.serverTime) - this.services.clock.getTime();
-    if (hasLostChanges(this.progress, page)) {
-      await this.restartSync(accountId);
-      return true;
-    }
-    const { position, hasMore } = advancePosition(this.progress, page);
-    await this.mergeRecords(accountId, page.items);
-    await this.saveProgress({ ...position, clockOffsetMs });
-    return hasMore;
-  }
-
-  /** Resets the revision first, so that an interrupted removal cannot leave a gap in the next download. */
-  async removeAccountRecords(accountId: string): Promise<void> {
-    await this.persistedProgress.remove();
-    runInAction(() =>
-      Object.assign(this.progress, { accountId: null, ...START_POSITION }),
-    );
-    await this.table.removeUserRecords(accountId);
-  }
-
-  private mergeRecords(
-    accountId: string,
-    remotes: RemoteRecord[],
-  ): Promise<void> {
-    return this.table.writeRecords(() =>
-      remotes
+      Date.parse(serverTime) - this.services.clock.getTime();
+    await this.saveProgress({ checkpoint, clockOffsetMs });
+    await this.table.writeRecords(() =>
+      items
         .map((remote) =>
           mergeRemoteRecord(
             this.format,
@@ -214,10 +177,11 @@ export class SyncedCollection<Content> {
             !compareStructural(record, this.table.getRecord(record.id)),
         ),
     );
+    await this.saveProgress({ revision });
   }
 
   /** The full download marks the records that the server has as synced again, and the others are uploaded. */
-  private async restartSync(accountId: string): Promise<void> {
+  async restartSync(accountId: string): Promise<void> {
     await this.table.writeRecords(() =>
       this.listUserRecords(accountId).map((record) => ({
         ...record,
@@ -225,6 +189,15 @@ export class SyncedCollection<Content> {
       })),
     );
     await this.saveProgress(START_POSITION);
+  }
+
+  /** Resets the revision first, so that an interrupted removal cannot leave a gap in the next download. */
+  async removeAccountRecords(accountId: string): Promise<void> {
+    await this.persistedProgress.remove();
+    runInAction(() =>
+      Object.assign(this.progress, { accountId: null, ...START_POSITION }),
+    );
+    await this.table.removeUserRecords(accountId);
   }
 
   private async saveProgress(changes: Partial<Progress>): Promise<void> {

@@ -1,5 +1,4 @@
-import type { RemoteRecord } from '@earthshine/domain/sync/syncApi';
-import { isRefusal } from '../../api/client';
+import { hasErrorCode, isRefusal } from '../../api/client';
 import {
   deleteRecord,
   fetchChanges,
@@ -9,7 +8,7 @@ import {
 import { runTransfers } from './runTransfers';
 import type { SyncedCollection } from './SyncedCollection';
 
-/** Responses are stored in batches, because each write renders the list again. */
+/** A download follows each batch of uploads, and marks its records as synced. */
 const PUSH_BATCH_SIZE = 50;
 
 export async function pullChanges<Content>(
@@ -19,31 +18,38 @@ export async function pullChanges<Content>(
   const path = `/${collection.format.name}`;
   let hasMore = true;
   while (hasMore) {
-    // Requests the last stored change again, which a restored server lacks.
-    const since = Math.max(collection.revision - 1, 0);
-    const page = await fetchChanges(run, path, since);
-    hasMore = await collection.mergePage(run.accountId, page);
+    try {
+      const page = await fetchChanges(run, path, collection.downloadPosition);
+      await collection.mergePage(run.accountId, page);
+      hasMore = page.nextCursor !== undefined;
+    } catch (error) {
+      if (!hasErrorCode(error, 'checkpoint_unknown')) {
+        throw error;
+      }
+      await collection.restartSync(run.accountId);
+    }
   }
 }
 
-/** Resolves to the server's version, or to null when the server refuses the record. */
 async function pushRecord<Content>(
   collection: SyncedCollection<Content>,
   run: SyncRun,
   id: string,
-): Promise<RemoteRecord | null> {
+): Promise<void> {
   const { format, table } = collection;
   const path = `/${format.name}`;
   const record = table.getRecord(id)!;
   try {
-    return record.content === null
-      ? await deleteRecord(run, path, record)
-      : await putRecord(
-          run,
-          path,
-          record,
-          format.toRequestFields(record.content),
-        );
+    if (record.content === null) {
+      await deleteRecord(run, path, record);
+    } else {
+      await putRecord(
+        run,
+        path,
+        record,
+        format.toRequestFields(record.content),
+      );
+    }
   } catch (error) {
     if (!isRefusal(error)) {
       throw error;
@@ -51,25 +57,6 @@ async function pushRecord<Content>(
     await collection.updateDeviceFields(id, ({ updatedAt }) =>
       updatedAt === record.updatedAt ? { syncState: 'failed' } : {},
     );
-    return null;
-  }
-}
-
-async function pushBatch<Content>(
-  collection: SyncedCollection<Content>,
-  run: SyncRun,
-  ids: string[],
-): Promise<void> {
-  const results: (RemoteRecord | null)[] = [];
-  try {
-    await runTransfers(
-      ids.map(
-        (id) => async () => results.push(await pushRecord(collection, run, id)),
-      ),
-    );
-  } finally {
-    const remotes = results.filter((result) => result !== null);
-    await collection.mergeUploads(run.accountId, remotes);
   }
 }
 
@@ -93,8 +80,7 @@ export async function exchangeRecords<Content>(
   for (let index = 0; index < pendingIds.length; index += PUSH_BATCH_SIZE) {
     const ids = pendingIds.slice(index, index + PUSH_BATCH_SIZE);
     transfers.push(
-      () => pushBatch(collection, run, ids),
-      // Advances the revision past the batch's own writes.
+      ...ids.map((id) => () => pushRecord(collection, run, id)),
       () => pullChanges(collection, run),
     );
   }
