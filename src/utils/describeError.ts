@@ -1,8 +1,10 @@
 import { CODE_ERROR_MESSAGES } from '@earthshine/domain/account/codeMessages';
+import { MAX_ENTRY_COUNT } from '@earthshine/domain/journal/journalApi';
 import {
   MAX_PHOTO_MB,
   MAX_PHOTOS_PER_ENTRY,
 } from '@earthshine/domain/journal/photoApi';
+import { MAX_PLACE_COUNT } from '@earthshine/domain/places/savedPlaceApi';
 import { RequestError } from '../api/client';
 import { PasskeyError } from '../services/accountServices';
 import { JournalError } from '../services/journalServices';
@@ -25,6 +27,8 @@ const MESSAGE_BY_CODE: Record<string, string> = {
     "Passkeys aren't working on this phone. Check that it has a screen lock and a password manager.",
   camera_denied: 'The camera is off for Earthshine. Allow it in Settings.',
   camera_unavailable: "This phone's camera isn't available.",
+  journal_limit: `An account holds up to ${MAX_ENTRY_COUNT.toLocaleString('en-US')} sightings. Delete one to make room.`,
+  place_limit: `An account holds up to ${MAX_PLACE_COUNT} places. Delete one to make room.`,
   photo_invalid: "A photo couldn't be read. It may be damaged.",
   photo_limit: `A sighting holds up to ${MAX_PHOTOS_PER_ENTRY} photos. Remove one to add another.`,
   photo_quota:

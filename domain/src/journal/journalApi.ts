@@ -7,6 +7,7 @@ import { recordTimeSchema } from '../sync/syncApi';
 import { createUserTextSchema } from '../sync/userText';
 import { remotePhotoSchema } from './photoApi';
 
+export const MAX_ENTRY_COUNT = 20_000;
 export const MAX_NOTES_LENGTH = 5000;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_RATING = 5;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { coordinatesSchema } from '../geo/coordinates';
 import { createUserTextSchema } from '../sync/userText';
 
+export const MAX_PLACE_COUNT = 500;
 export const MAX_PLACE_NAME_LENGTH = 60;
 
 export const placeNameSchema = z

@@ -2,6 +2,7 @@ import { phenomenonSummarySchema } from '@earthshine/domain/catalog/catalogApi';
 import {
   type EntryFields,
   entryFieldsSchema,
+  MAX_ENTRY_COUNT,
   type RemoteEntry,
 } from '@earthshine/domain/journal/journalApi';
 import { groupItems } from '@earthshine/domain/utils/groupItems';
@@ -22,6 +23,8 @@ export function createJournalResource({
     table: 'journal_entries',
     contentSchema: entryFieldsSchema,
     ignoredFields: ['phenomenon', 'photos', 'removedPhotoIds'],
+    maxCount: MAX_ENTRY_COUNT,
+    limitErrorCode: 'journal_limit',
 
     loadDerivedFields: async (database, userId, rows) => {
       const entryIds = rows.map(({ id }) => id);

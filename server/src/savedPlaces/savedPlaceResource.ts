@@ -1,4 +1,5 @@
 import {
+  MAX_PLACE_COUNT,
   type SavedPlaceFields,
   savedPlaceFieldsSchema,
 } from '@earthshine/domain/places/savedPlaceApi';
@@ -9,4 +10,6 @@ export const SAVED_PLACE_RESOURCE: SyncedResource<SavedPlaceFields> = {
   table: 'saved_places',
   contentSchema: savedPlaceFieldsSchema,
   ignoredFields: ['isCurrent'],
+  maxCount: MAX_PLACE_COUNT,
+  limitErrorCode: 'place_limit',
 };

@@ -56,6 +56,35 @@ export async function selectChanges<Content>(
   return rows;
 }
 
+/** Excludes tombstones. */
+export async function countRecords(
+  database: Database,
+  table: RecordTableName,
+  userId: string,
+): Promise<number> {
+  const { rows } = await database.query<{ count: number }>(
+    `SELECT count(*)::integer FROM ${table} WHERE user_id = $1 AND content IS NOT NULL`,
+    [userId],
+  );
+  return rows[0].count;
+}
+
+/** Keeps the user's latest `maxCount` tombstones. */
+export async function deleteOldTombstones(
+  database: Database,
+  table: RecordTableName,
+  userId: string,
+  maxCount: number,
+): Promise<void> {
+  await database.query(
+    `DELETE FROM ${table} WHERE user_id = $1 AND content IS NULL AND revision <= (
+       SELECT revision FROM ${table} WHERE user_id = $1 AND content IS NULL
+       ORDER BY revision DESC OFFSET $2 LIMIT 1
+     )`,
+    [userId, maxCount],
+  );
+}
+
 export async function upsertRecord<Content>(
   database: Database,
   table: RecordTableName,

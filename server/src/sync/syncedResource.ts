@@ -2,7 +2,10 @@ import type { RemoteRecord } from '@earthshine/domain/sync/syncApi';
 import type { PoolClient } from 'pg';
 import type { z } from 'zod';
 import type { Database } from '../database/pool';
+import { ApiError } from '../http/ApiError';
 import {
+  countRecords,
+  deleteOldTombstones,
   type RecordKey,
   type RecordRow,
   type RecordTableName,
@@ -12,6 +15,9 @@ import {
   upsertRecord,
 } from './recordQueries';
 
+/** Above `MAX_CHECKPOINT_COUNT`, so that a phone that missed a dropped tombstone downloads everything. */
+export const MAX_TOMBSTONE_COUNT = 20_000;
+
 /** One kind of record that an account's phones keep in sync. */
 export interface SyncedResource<Content> {
   path: string;
@@ -19,6 +25,9 @@ export interface SyncedResource<Content> {
   contentSchema: z.ZodType<Content>;
   /** Device-only and read-only fields, which a `PUT` may include. */
   ignoredFields: string[];
+  /** Per account, without tombstones. One more record gets a 409 with `limitErrorCode`. */
+  maxCount: number;
+  limitErrorCode: string;
   /** Resolves to the read-only fields that a response adds to each of `rows`, by id. */
   loadDerivedFields?(
     database: Database,
@@ -47,6 +56,29 @@ export async function toRemoteRecords<Content>(
   }));
 }
 
+/** Each row took a revision, so a low `revision` spares the scan, which would make a first upload quadratic. */
+async function enforceLimits<Content>(
+  client: PoolClient,
+  { table, maxCount, limitErrorCode }: SyncedResource<Content>,
+  userId: string,
+  { revision, content }: RecordRow<Content>,
+): Promise<void> {
+  if (content === null) {
+    if (revision > MAX_TOMBSTONE_COUNT) {
+      await deleteOldTombstones(client, table, userId, MAX_TOMBSTONE_COUNT);
+    }
+  } else if (
+    revision > maxCount &&
+    (await countRecords(client, table, userId)) > maxCount
+  ) {
+    throw new ApiError(
+      409,
+      limitErrorCode,
+      `id: exceeds the account's limit of ${maxCount} records`,
+    );
+  }
+}
+
 /** Stores `version` if it is later than the stored one, and resolves to the later of the two. `client` has locked the user. */
 export async function saveLatestVersion<Content>(
   client: PoolClient,
@@ -56,7 +88,11 @@ export async function saveLatestVersion<Content>(
 ): Promise<RemoteRecord> {
   let row = await selectRecord<Content>(client, resource.table, key);
   if (!row || version.updatedAt > row.updatedAt) {
+    const isEdit = Boolean(row?.content && version.content);
     row = await upsertRecord(client, resource.table, key, version);
+    if (!isEdit) {
+      await enforceLimits(client, resource, key.userId, row);
+    }
     if (version.content === null) {
       await resource.deleteDependents?.(client, key);
     }

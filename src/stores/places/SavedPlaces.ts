@@ -69,6 +69,13 @@ export class SavedPlaces implements AccountParticipant {
     return this.scheduler.status.hasFailed;
   }
 
+  /** One code for each place that the server refused. */
+  get refusalCodes(): string[] {
+    return this.collection
+      .listFailedRecords()
+      .flatMap(({ errorCode }) => errorCode ?? []);
+  }
+
   load(): Promise<void> {
     return this.collection.load();
   }
@@ -129,6 +136,11 @@ export class SavedPlaces implements AccountParticipant {
     return this.scheduler.requestSync();
   }
 
+  async retryRefusedPlaces(): Promise<void> {
+    await this.collection.retryFailedRecords();
+    await this.syncPlaces();
+  }
+
   async handleSignIn(): Promise<void> {
     this.syncPlaces();
   }
@@ -160,15 +172,14 @@ export class SavedPlaces implements AccountParticipant {
   }
 
   private async deleteUnsyncedDuplicates(): Promise<void> {
-    for (const {
-      id,
-      syncState,
-      content,
-    } of this.collection.listVisibleRecords()) {
-      const isOnServer = this.listRecordsAt(content).some(
-        (record) => record.syncState === 'synced',
-      );
-      if (syncState === 'pending' && isOnServer) {
+    const records = this.collection.listVisibleRecords();
+    const syncedKeys = new Set(
+      records
+        .filter(({ syncState }) => syncState === 'synced')
+        .map(({ content }) => getPlaceKey(content)),
+    );
+    for (const { id, syncState, content } of records) {
+      if (syncState === 'pending' && syncedKeys.has(getPlaceKey(content))) {
         await this.collection.deleteRecord(id);
       }
     }

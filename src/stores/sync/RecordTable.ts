@@ -44,6 +44,7 @@ export class RecordTable<Content> {
         userId: z.string().nullable(),
         updatedAt: z.number(),
         syncState: syncStateSchema,
+        errorCode: z.string().optional(),
         content: this.format.contentSchema.nullable(),
       }),
     });

@@ -123,8 +123,25 @@ export class SyncedCollection<Content> {
     });
   }
 
-  deleteRecord(id: string): Promise<void> {
-    return this.saveRecord(id, () => null);
+  /** Also retries the failed records, for which it can make room. */
+  async deleteRecord(id: string): Promise<void> {
+    await this.saveRecord(id, () => null);
+    await this.retryFailedRecords();
+  }
+
+  listFailedRecords(): LocalRecord<Content>[] {
+    return this.listUserRecords(this.accountId).filter(
+      ({ syncState }) => syncState === 'failed',
+    );
+  }
+
+  retryFailedRecords(): Promise<void> {
+    return this.table.writeRecords(() =>
+      this.listFailedRecords().map((record) => ({
+        ...record,
+        syncState: 'pending',
+      })),
+    );
   }
 
   /** Changes a record, if it exists, without making a new version. */

@@ -1,4 +1,4 @@
-import { hasErrorCode, isRefusal } from '../../api/client';
+import { hasErrorCode, isRefusal, RequestError } from '../../api/client';
 import {
   deleteRecord,
   fetchChanges,
@@ -51,11 +51,13 @@ async function pushRecord<Content>(
       );
     }
   } catch (error) {
-    if (!isRefusal(error)) {
+    if (!(error instanceof RequestError && isRefusal(error))) {
       throw error;
     }
     await collection.updateDeviceFields(id, ({ updatedAt }) =>
-      updatedAt === record.updatedAt ? { syncState: 'failed' } : {},
+      updatedAt === record.updatedAt
+        ? { syncState: 'failed', errorCode: error.code }
+        : {},
     );
   }
 }
@@ -72,10 +74,14 @@ export async function exchangeRecords<Content>(
   await collection.attachToAccount(run.accountId);
   await pullChanges(collection, run);
 
-  const pendingIds = collection
+  const pendingRecords = collection
     .listUserRecords(run.accountId)
-    .filter(({ syncState }) => syncState === 'pending')
-    .map(({ id }) => id);
+    .filter(({ syncState }) => syncState === 'pending');
+  // Deletions come first, because they free the account's limit.
+  const pendingIds = [
+    ...pendingRecords.filter(({ content }) => content === null),
+    ...pendingRecords.filter(({ content }) => content !== null),
+  ].map(({ id }) => id);
   const transfers: (() => Promise<void>)[] = [];
   for (let index = 0; index < pendingIds.length; index += PUSH_BATCH_SIZE) {
     const ids = pendingIds.slice(index, index + PUSH_BATCH_SIZE);

@@ -12,6 +12,8 @@ export interface LiveRecord<Content> {
   /** In epoch ms of the server's clock. */
   updatedAt: number;
   syncState: SyncState;
+  /** Why the server last refused this version. */
+  errorCode?: string;
   content: Content;
 }
 

@@ -7,10 +7,10 @@ import { hasFailed } from '../../../stores/journal/photo';
 import { describeError, describeErrorCode } from '../../../utils/describeError';
 import { formatCount } from '../../../utils/formatCount';
 
-function describeFailure({ content }: JournalEntry): string {
+function describeFailure({ content, errorCode }: JournalEntry): string {
   const photos = content.photos.filter(hasFailed);
   return photos.length === 0
-    ? "Our server didn't accept this sighting. It's still on this phone."
+    ? `This sighting is saved on this phone, but isn't backed up. ${describeErrorCode(errorCode ?? '')}`
     : `${formatCount(photos.length, 'photo')} didn't upload. ${describeErrorCode(photos[0].errorCode ?? '')}`;
 }
 

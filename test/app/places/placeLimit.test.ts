@@ -1,0 +1,47 @@
+import { MAX_PLACE_COUNT } from '@earthshine/domain/places/savedPlaceApi';
+import {
+  createPhoneWithoutPlace,
+  loadHeadlessRuntime,
+  signInPhone,
+} from '../../support/app/accountActions';
+import {
+  addPlace,
+  CABIN,
+  listServerPlaceNames,
+} from '../../support/app/placeActions';
+import { queryDatabase } from '../../support/app/testServer';
+import { fillAccount } from '../../support/fillAccount';
+
+const LAST_PLACE = { ...CABIN, lat: 1, name: 'Last' };
+const EXCESS_PLACE = { ...CABIN, lat: 2, name: 'Excess' };
+
+let phone;
+let saved;
+
+beforeEach(async () => {
+  phone = await createPhoneWithoutPlace();
+  const { user } = await signInPhone(phone);
+  await addPlace(phone);
+  await fillAccount(
+    queryDatabase,
+    'saved_places',
+    user.id,
+    MAX_PLACE_COUNT - 1,
+  );
+  await addPlace(phone, LAST_PLACE);
+  await addPlace(phone, EXCESS_PLACE);
+  ({ saved } = (await loadHeadlessRuntime(phone)).places);
+  await saved.load();
+});
+
+it('keeps a place over the limit on the phone, with the reason', () => {
+  expect(saved.items).toContainEqual(EXCESS_PLACE);
+  expect(saved.refusalCodes).toEqual(['place_limit']);
+});
+
+it('uploads a refused place once another is deleted', async () => {
+  await saved.deletePlace(LAST_PLACE);
+  await saved.syncPlaces();
+
+  expect(await listServerPlaceNames()).toContain('Excess');
+});
