@@ -2,7 +2,14 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { observer } from 'mobx-react-lite';
+import {
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useRuntime } from '../runtime/RuntimeContext';
 import { ExploreScreen } from '../screens/Explore/ExploreScreen';
 import { FieldClockScreen } from '../screens/FieldClock/FieldClockScreen';
 import { JournalScreen } from '../screens/Journal/JournalScreen';
@@ -32,12 +39,26 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
   return <ThemedTabBar {...props} />;
 }
 
+/** Remounts a screen at sign-out, so that its state keeps nothing of the account. */
+const AccountScope = observer(({ children }: PropsWithChildren): ReactNode => {
+  const { generation } = useRuntime().account;
+  return <Fragment key={generation}>{children}</Fragment>;
+});
+
+function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
+  return <AccountScope>{children}</AccountScope>;
+}
+
 export function TabNavigator(): ReactNode {
   useDraftRecovery();
   useSignInPrompt();
   useAlertNavigation();
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Clock" component={FieldClockScreen} />
       <Tab.Screen name="Explore" component={ExploreScreen} />

@@ -138,11 +138,6 @@ export function listCachedSearches(
     .filter(({ items }) => items.length > 0);
 }
 
-/** Runs at sign-out, because a search's filters can hold a saved place's name and position. */
-export function removeCachedSearches(queryClient: QueryClient): void {
-  queryClient.removeQueries({ queryKey: [SEARCH_KEY] });
-}
-
 /** Finds an entry, with the site `siteId` if one is given, in the cached lists of Explore. */
 export function findCachedCatalogItem(
   queryClient: QueryClient,

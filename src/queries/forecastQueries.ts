@@ -42,8 +42,12 @@ export function useTodayForecast(
   return useQuery({
     queryKey: [TODAY_KEY, area],
     refetchInterval: REFRESH_INTERVAL_MS,
-    queryFn: async () => {
+    queryFn: async ({ signal }) => {
       const forecast = await fetchTodayForecast(api, area);
+      // After a sign-out, the details would put `area` back into the cache.
+      if (signal.aborted) {
+        return forecast;
+      }
       for (const { phenomenon } of forecast.items.slice(
         0,
         PREFETCHED_DETAIL_COUNT,

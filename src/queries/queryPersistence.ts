@@ -1,5 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, QueryClient } from '@tanstack/react-query';
+import type {
+  DehydratedState,
+  QueryClient,
+  QueryFilters,
+} from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -9,6 +13,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { reaction } from 'mobx';
 import type { KeyValueStorage, Unsubscribe } from '../services/coreServices';
+import type { AccountStore } from '../stores/AccountStore';
 import type { SessionStore } from '../stores/SessionStore';
 import { createUserQueryKey, isOtherUserQueryKey } from './userQueryKeys';
 
@@ -23,6 +28,7 @@ interface Dependencies {
   queryClient: QueryClient;
   storage: KeyValueStorage;
   session: SessionStore;
+  account: AccountStore;
 }
 
 /** Keeps the newest queries of each kind, giving the kinds equal space, so that one cannot evict another. */
@@ -96,11 +102,11 @@ function createPersistenceOptions(
   };
 }
 
-async function removeUserQueries(
+async function removeQueries(
   options: PersistQueryClientOptions,
-  userId: string,
+  filters?: QueryFilters,
 ): Promise<void> {
-  options.queryClient.removeQueries({ queryKey: createUserQueryKey(userId) });
+  options.queryClient.removeQueries(filters);
   // This also cancels the throttled writes, which hold earlier snapshots.
   await options.persister.removeClient();
   await persistQueryClientSave(options);
@@ -119,11 +125,18 @@ export async function startQueryPersistence(
   const stopWatchingUser = reaction(
     () => dependencies.session.user?.id,
     (_userId, previousUserId) =>
-      previousUserId && removeUserQueries(options, previousUserId),
+      previousUserId &&
+      removeQueries(options, { queryKey: createUserQueryKey(previousUserId) }),
+  );
+  // Any key or response can hold the name or position of a saved place.
+  const stopWatchingAccount = reaction(
+    () => dependencies.account.generation,
+    () => removeQueries(options),
   );
   return () => {
     stopController.abort();
     stopPersisting();
     stopWatchingUser();
+    stopWatchingAccount();
   };
 }

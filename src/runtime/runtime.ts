@@ -9,7 +9,6 @@ import {
   createApiClient,
   createAuthenticatedClient,
 } from '../api/client';
-import { removeCachedSearches } from '../queries/catalogQueries';
 import { createQueryClient } from '../queries/queryClient';
 import { startQueryPersistence } from '../queries/queryPersistence';
 import type { AppServices } from '../services/AppServices';
@@ -20,6 +19,7 @@ import { AlertStore } from '../stores/AlertStore';
 import { DeviceStatusStore } from '../stores/DeviceStatusStore';
 import { ErasableStorage } from '../stores/ErasableStorage';
 import { JournalStore } from '../stores/JournalStore';
+import { OrphanedRecords } from '../stores/OrphanedRecords';
 import { SavedPlaces } from '../stores/places/SavedPlaces';
 import { PlacesStore } from '../stores/PlacesStore';
 import { PreferencesStore } from '../stores/PreferencesStore';
@@ -43,6 +43,7 @@ export interface Runtime {
   trip: TripStore;
   alerts: AlertStore;
   journal: JournalStore;
+  orphanedRecords: OrphanedRecords;
 }
 
 export function createRuntime(appServices: AppServices): Runtime {
@@ -75,14 +76,15 @@ export function createRuntime(appServices: AppServices): Runtime {
   };
   const alerts = new AlertStore(services, core);
   const journal = new JournalStore(services, core);
+  const orphanedRecords = new OrphanedRecords(session, journal, savedPlaces);
 
   const removeExport = (): Promise<void> => services.exportFile.removeFiles();
   const participants: AccountParticipant[] = [
     { clearAccountData: removeExport, clearDeviceData: removeExport },
-    { clearAccountData: async () => removeCachedSearches(core.queryClient) },
     alerts,
     journal,
     savedPlaces,
+    orphanedRecords,
   ];
   const account: AccountStore = new AccountStore({
     api,
@@ -93,7 +95,7 @@ export function createRuntime(appServices: AppServices): Runtime {
     participants,
   });
 
-  return { ...core, account, alerts, journal };
+  return { ...core, account, alerts, journal, orphanedRecords };
 }
 
 /** Loads the stored data and subscribes to the device. Resolves to a function that stops everything. */

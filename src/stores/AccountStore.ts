@@ -25,6 +25,8 @@ interface Dependencies {
 export class AccountStore {
   /** Set when the phone has been erased. This runtime must then be replaced. */
   completedDeletion: DeletionScope | null = null;
+  /** Incremented when an account signs out or is replaced. Whatever may derive from its records is then discarded. */
+  generation = 0;
 
   private erasure: Promise<void> | null = null;
 
@@ -44,7 +46,12 @@ export class AccountStore {
   }
 
   async completeSignIn(response: SignInResponse): Promise<void> {
-    await this.dependencies.session.startSession(response);
+    const { session } = this.dependencies;
+    const lastAccount = session.knownAccounts.at(-1);
+    await session.startSession(response);
+    if (lastAccount && lastAccount.id !== response.user.id) {
+      this.incrementGeneration();
+    }
     await this.callParticipants((participant) =>
       participant.handleSignIn?.(response.user.id),
     );
@@ -130,9 +137,21 @@ export class AccountStore {
 
   private async clearAccountData(accountId: string): Promise<void> {
     await this.callParticipants((participant) => participant.stopWork?.());
-    await this.callParticipants((participant) =>
-      participant.clearAccountData?.(accountId),
-    );
+    const { session } = this.dependencies;
+    for (const id of [
+      ...session.listPreviousAccountIds(accountId),
+      accountId,
+    ]) {
+      await this.callParticipants((participant) =>
+        participant.clearAccountData?.(id),
+      );
+      await session.removeKnownAccount(id);
+    }
+    this.incrementGeneration();
+  }
+
+  private incrementGeneration(): void {
+    this.generation += 1;
   }
 
   /** Keeps all local data. An account is asked to sign in, and a guest is replaced. */

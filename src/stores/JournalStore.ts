@@ -42,10 +42,10 @@ function throwStorageError(): never {
 }
 
 export class JournalStore implements AccountParticipant {
+  readonly collection: EntryCollection;
   readonly drafts: StoredDrafts;
   readonly photos: LocalPhotos;
 
-  private readonly collection: EntryCollection;
   private readonly scheduler: SyncScheduler;
 
   constructor(
@@ -181,7 +181,9 @@ export class JournalStore implements AccountParticipant {
 
   async clearAccountData(accountId: string): Promise<void> {
     await this.collection.removeAccountRecords(accountId);
-    await this.drafts.removeAccountDrafts(accountId);
+    await this.drafts.removeUserDrafts(accountId);
+    // A guest's drafts passed to the account at sign-in.
+    await this.drafts.removeUserDrafts(null);
     await this.photos.removeUnusedFiles();
   }
 

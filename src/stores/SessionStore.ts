@@ -25,6 +25,7 @@ export type SignInPrompt = z.infer<typeof signInPromptSchema>;
 /** Its presence marks this install. The iOS Keychain outlives an uninstall, and it does not. */
 const installationSchema = z.object({
   signInPrompt: signInPromptSchema.nullable(),
+  knownAccounts: z.array(signInResponseSchema.shape.user),
 });
 
 type Services = Pick<
@@ -35,6 +36,8 @@ type Services = Pick<
 export class SessionStore {
   /** Set when the server has refused an account's token, until Sign-in is shown. */
   signInPrompt: SignInPrompt | null = null;
+  /** The accounts that signed in on this phone and did not sign out, the latest last. */
+  knownAccounts: User[] = [];
 
   private session: Session | null = null;
   private isClosed = false;
@@ -88,6 +91,7 @@ export class SessionStore {
     runInAction(() => {
       this.session = session;
       this.signInPrompt = installation.signInPrompt;
+      this.knownAccounts = installation.knownAccounts;
     });
   }
 
@@ -103,6 +107,10 @@ export class SessionStore {
   }
 
   async startSession(response: SignInResponse): Promise<void> {
+    const { user } = response;
+    if (user.email !== null) {
+      this.knownAccounts = [...this.listOtherAccounts(user.id), user];
+    }
     await Promise.all([
       this.setSignInPrompt(null),
       this.saveSession({ ...response, isDeletionPending: false }),
@@ -116,7 +124,20 @@ export class SessionStore {
 
   setSignInPrompt(signInPrompt: SignInPrompt | null): Promise<void> {
     this.signInPrompt = signInPrompt;
-    return this.installation.save({ signInPrompt });
+    return this.saveInstallation();
+  }
+
+  /** Returns the known accounts that had the address of `accountId` before it. The server no longer has them. */
+  listPreviousAccountIds(accountId: string | null): string[] {
+    const account = this.knownAccounts.find(({ id }) => id === accountId);
+    return this.listOtherAccounts(accountId)
+      .filter(({ email }) => email === account?.email)
+      .map(({ id }) => id);
+  }
+
+  removeKnownAccount(accountId: string): Promise<void> {
+    this.knownAccounts = this.listOtherAccounts(accountId);
+    return this.saveInstallation();
   }
 
   /** Resolves to the token whose account is to be deleted; null without a session. */
@@ -131,6 +152,15 @@ export class SessionStore {
   /** Withholds the token and refuses new sessions for the rest of this runtime. */
   close(): void {
     this.isClosed = true;
+  }
+
+  private listOtherAccounts(accountId: string | null): User[] {
+    return this.knownAccounts.filter(({ id }) => id !== accountId);
+  }
+
+  private saveInstallation(): Promise<void> {
+    const { signInPrompt, knownAccounts } = this;
+    return this.installation.save({ signInPrompt, knownAccounts });
   }
 
   /** A lost Keystore key must not stop the launch, so it counts as being signed out. */

@@ -10,6 +10,7 @@ import { DraftBanners } from './components/DraftBanners';
 import { EmptyJournal } from './components/EmptyJournal';
 import { EntryList } from './components/EntryList';
 import { JournalBanner } from './components/JournalBanner';
+import { OrphanedRecordsCard } from './components/OrphanedRecordsCard';
 import { SummaryCard } from './components/SummaryCard';
 
 export const JournalScreen = observer(
@@ -28,6 +29,7 @@ export const JournalScreen = observer(
           <HeaderActions />
         </PageHeader>
         <EntryList entries={entries}>
+          <OrphanedRecordsCard />
           <DraftBanners />
           {entries.length === 0 ? (
             <EmptyJournal>{logButton}</EmptyJournal>

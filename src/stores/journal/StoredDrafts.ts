@@ -49,7 +49,15 @@ export class StoredDrafts {
 
   /** Returns a guest's drafts and those of the account whose entries are shown. */
   listVisibleDrafts(): EditorState[] {
-    return this.listAccountDrafts(this.collection.accountId);
+    return [...this.draftsByEntryId.values()].filter(
+      ({ userId }) => userId === null || userId === this.collection.accountId,
+    );
+  }
+
+  listUserDrafts(userId: string | null): EditorState[] {
+    return [...this.draftsByEntryId.values()].filter(
+      (draft) => draft.userId === userId,
+    );
   }
 
   /** Covers every user's drafts. */
@@ -74,17 +82,17 @@ export class StoredDrafts {
     }
   }
 
-  async removeAccountDrafts(accountId: string): Promise<void> {
-    for (const { entryId } of this.listAccountDrafts(accountId)) {
+  async removeUserDrafts(userId: string | null): Promise<void> {
+    for (const { entryId } of this.listUserDrafts(userId)) {
       await this.removeDraft(entryId);
     }
   }
 
-  /** Includes a guest's drafts, which pass to the account that signs in. */
-  private listAccountDrafts(accountId: string | null): StoredDraft[] {
-    return [...this.draftsByEntryId.values()].filter(
-      ({ userId }) => userId === null || userId === accountId,
-    );
+  /** Gives the drafts of `ownerId` to the account whose entries are shown. */
+  async transferDrafts(ownerId: string): Promise<void> {
+    for (const draft of this.listUserDrafts(ownerId)) {
+      await this.saveDraft(draft);
+    }
   }
 
   /** A failure does not interrupt the user: the editor still has the draft, and Save shows its own error. */

@@ -26,7 +26,8 @@ type Services = Pick<AppServices, 'clock' | 'crashReporter' | 'storage'>;
 
 /** The user's named places: local for a guest, and synced for an account. */
 export class SavedPlaces implements AccountParticipant {
-  private readonly collection: SyncedCollection<NamedPlace>;
+  readonly collection: SyncedCollection<NamedPlace>;
+
   private readonly scheduler: SyncScheduler;
 
   constructor(

@@ -160,8 +160,13 @@ export class SyncedCollection<Content> {
     if (this.progress.accountId !== accountId) {
       await this.saveProgress({ accountId, ...START_POSITION });
     }
-    await this.table.writeRecords(() =>
-      this.listUserRecords(null)
+    await this.transferRecords(null, accountId);
+  }
+
+  /** Leaves the tombstones with `ownerId`. */
+  transferRecords(ownerId: string | null, accountId: string): Promise<void> {
+    return this.table.writeRecords(() =>
+      this.listUserRecords(ownerId)
         .filter(isLiveRecord)
         .map((record) => ({
           ...record,
@@ -215,6 +220,12 @@ export class SyncedCollection<Content> {
       Object.assign(this.progress, { accountId: null, ...START_POSITION }),
     );
     await this.table.removeUserRecords(accountId);
+  }
+
+  /** Removes a previous account's records. They can hide records with the same ids, so the next download is a full one. */
+  async discardRecords(ownerId: string): Promise<void> {
+    await this.saveProgress({ revision: 0 });
+    await this.table.removeUserRecords(ownerId);
   }
 
   private async saveProgress(changes: Partial<Progress>): Promise<void> {

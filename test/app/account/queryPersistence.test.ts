@@ -34,6 +34,30 @@ it("does not store a user's query that is set after the session has ended", asyn
   expect(dumpPhoneStorage(phone)).not.toContain('personal data');
 });
 
+it.each([
+  ['discards', 'another account', 'grace', undefined],
+  ['keeps', 'the same account', 'ada', 'Cabin'],
+])(
+  '%s the cache when %s signs in after an expiry',
+  async (_verb, _name, id, expectedData) => {
+    const { account, queryClient, session } = runtime;
+    await session.startSession({
+      token: 'first',
+      user: { id: 'ada', email: 'ada@example.com' },
+    });
+    queryClient.setQueryData(['search'], 'Cabin');
+    await session.endSession();
+    phone.network.dropsRequest = () => true;
+
+    await account.completeSignIn({
+      token: 'second',
+      user: { id, email: `${id}@example.com` },
+    });
+
+    expect(queryClient.getQueryData(['search'])).toBe(expectedData);
+  },
+);
+
 it('keeps an old query when newer ones of another kind fill the cache', async () => {
   const { queryClient } = runtime;
   queryClient.setQueryData(['search'], 'old search', { updatedAt: 1 });
