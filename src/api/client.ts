@@ -34,12 +34,15 @@ export function isRefusal(error: unknown): boolean {
   );
 }
 
-function toRequestError({ code, response }: AxiosError): RequestError {
+/** On Android, React Native reports a timeout as a network error, with OkHttp's message in `responseText`. */
+function isTimeout({ code, request }: AxiosError): boolean {
+  return code === 'ETIMEDOUT' || request?.responseText === 'timeout';
+}
+
+function toRequestError(error: AxiosError): RequestError {
+  const { response } = error;
   if (!response) {
-    return new RequestError(
-      code === 'ETIMEDOUT' ? 'timeout' : 'unreachable',
-      null,
-    );
+    return new RequestError(isTimeout(error) ? 'timeout' : 'unreachable', null);
   }
   const body = errorResponseSchema.safeParse(response.data).data;
   return new RequestError(
