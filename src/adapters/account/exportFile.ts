@@ -1,7 +1,6 @@
 import {
   CachesDirectoryPath,
   copyFile,
-  downloadFile,
   exists,
   mkdir,
   readdir,
@@ -13,6 +12,7 @@ import {
   EXPORT_ARCHIVE_NAME,
   type ExportFileService,
 } from '../../services/accountServices';
+import { downloadToPath } from '../core/downloadToPath';
 
 /** react-native-share's Android file provider serves the cache directory, and not the documents directory. */
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/export`;
@@ -23,11 +23,8 @@ async function preparePath(fileName: string): Promise<string> {
 }
 
 export const exportFile: ExportFileService = {
-  downloadFile: async (fromUrl, headers) => {
-    const toFile = await preparePath(EXPORT_ARCHIVE_NAME);
-    const { promise } = downloadFile({ fromUrl, headers, toFile });
-    return (await promise).statusCode;
-  },
+  downloadFile: async (url, headers) =>
+    downloadToPath(url, headers, await preparePath(EXPORT_ARCHIVE_NAME)),
   writeFile: async (fileName, text) =>
     writeFile(await preparePath(fileName), text, 'utf8'),
   copyFile: async (sourceUri, fileName) =>

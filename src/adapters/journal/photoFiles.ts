@@ -1,7 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {
   DocumentDirectoryPath,
-  downloadFile,
   exists,
   getFSInfo,
   mkdir,
@@ -15,6 +14,7 @@ import {
   MEGABYTE,
 } from '@earthshine/domain/journal/photoApi';
 import { JournalError, type PhotoFiles } from '../../services/journalServices';
+import { downloadToPath } from '../core/downloadToPath';
 
 const PHOTO_DIRECTORY = `${DocumentDirectoryPath}/photos`;
 const MIN_FREE_BYTES = 30 * MEGABYTE;
@@ -52,11 +52,9 @@ export const photoFiles: PhotoFiles = {
     await moveFile(path, getPath(fileName));
     return { width, height };
   },
-  downloadFile: async (fromUrl, headers, fileName) => {
+  downloadFile: async (url, headers, fileName) => {
     await mkdir(PHOTO_DIRECTORY);
-    const toFile = getPath(fileName);
-    return (await downloadFile({ fromUrl, headers, toFile }).promise)
-      .statusCode;
+    return downloadToPath(url, headers, getPath(fileName));
   },
   getFileUri,
   appendToForm: (form, fieldName, fileName) =>
