@@ -2,7 +2,8 @@ import { Platform } from 'react-native';
 import { orientation, setUpdateIntervalForType } from 'react-native-sensors';
 import type { OrientationSensor } from '../../services/skyServices';
 
-const UPDATE_INTERVAL_MS = 16;
+// On Android, the library drops a sample that arrives even 1 ms early, so 16 ms would leave gaps of two frames.
+const UPDATE_INTERVAL_MS = Platform.OS === 'android' ? 8 : 16;
 // The north reference on iOS, and `accuracy`, come from patches/react-native-sensors.
 const REFERENCE_FRAME = Platform.OS === 'ios' ? 'northWestUp' : 'eastNorthUp';
 
