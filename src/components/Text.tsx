@@ -1,29 +1,36 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { TITLE_FONT } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 
+/** The largest factor by which the system's text size scales the text in a subtree. */
+export const MaxFontScaleContext = createContext(Infinity);
+
 interface Props extends TextProps {
   variant?: keyof typeof styles;
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Text({
   variant = 'body',
   color = 'text',
+  maxFontSizeMultiplier = variant === 'display' || variant === 'title'
+    ? 1.4
+    : 2,
   style,
   ...textProps
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const isLarge = variant === 'display' || variant === 'title';
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
       // Unlike `View`, React Native's `Text` ignores `aria-live`.
       accessibilityLiveRegion={
         textProps['aria-live'] === 'polite' ? 'polite' : undefined
       }
-      maxFontSizeMultiplier={isLarge ? 1.4 : 2}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, maxFontScale)}
       style={[styles[variant], { color: colors[color] }, style]}
       {...textProps}
     />

@@ -144,6 +144,21 @@ it('leads to Settings when a refused camera is switched on', async () => {
   expect(phone.services.system.openSettings).toHaveBeenCalled();
 });
 
+it('shows a camera problem only after the calibration prompt is hidden', async () => {
+  const { orientationSensor } = (await launchSkyView()).services;
+  orientationSensor.emitSamples({
+    ...createSample({ magneticHeadingDeg: 0 }),
+    accuracy: 1,
+  });
+  await screen.findByText(/figure eight/);
+
+  await fireEventAsync(screen.getByTestId('camera'), 'error');
+  expect(screen.queryByText("The camera isn't available.")).toBeNull();
+
+  await pressButton('Hide');
+  expect(screen.getByText("The camera isn't available.")).toBeVisible();
+});
+
 it('falls back to the dark sky when the camera fails', async () => {
   const phone = await launchSkyView();
 

@@ -78,6 +78,25 @@ it('says when a target below the horizon rises', async () => {
   ).toBeVisible();
 });
 
+it('replaces the rising list with the guidance until "Done"', async () => {
+  await launchSkyView();
+
+  await selectTarget('Jupiter');
+  expect(screen.queryByText('Rising within the hour')).toBeNull();
+
+  await pressButton('Done');
+  expect(screen.getByText('Rising within the hour')).toBeVisible();
+});
+
+it('limits the size of text that covers the sky', async () => {
+  await launchSkyView();
+
+  expect(screen.getByText('Rising within the hour')).toHaveProp(
+    'maxFontSizeMultiplier',
+    1.3,
+  );
+});
+
 it('says that a target never rises', async () => {
   await launchSkyView();
 

@@ -5,7 +5,7 @@ import { containsPoint, createSquare } from './rectangle';
 import { formatCircle, formatPolygon, movePoint } from './svgPath';
 
 export const GUIDE_RING_RADIUS = 22;
-const ARROW_TIP_DISTANCE = 80;
+const MAX_ARROW_TIP_DISTANCE = 80;
 const ARROW_LENGTH = 40;
 const ARROW_NOTCH_DISTANCE = 28;
 const ARROW_HALF_ANGLE_RAD = 0.42;
@@ -34,7 +34,11 @@ export function buildGuideShape(
     x: (clearArea.left + clearArea.right) / 2,
     y: (clearArea.top + clearArea.bottom) / 2,
   };
-  const tip = movePoint(center, angleRad, ARROW_TIP_DISTANCE);
+  const tipDistance = Math.min(
+    MAX_ARROW_TIP_DISTANCE,
+    center.y - clearArea.top,
+  );
+  const tip = movePoint(center, angleRad, tipDistance);
   return {
     id: 'guide-arrow',
     paint: 'guide',

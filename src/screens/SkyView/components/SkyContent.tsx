@@ -5,9 +5,9 @@ import type { SkyTarget } from '@earthshine/domain/sky/skyTargets';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/Banner';
+import { MaxFontScaleContext } from '../../../components/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeGuidance } from '../skyText';
+import { SPACING } from '../../../theme/metrics';
 import { useCompass } from '../useCompass';
 import { useSkyCamera } from '../useSkyCamera';
 import { useSkyGuidance } from '../useSkyGuidance';
@@ -17,8 +17,9 @@ import { DragModeButton } from './DragModeButton';
 import { SkyCanvas } from './SkyCanvas';
 import { SkyFooter } from './SkyFooter';
 import { SkyHeader } from './SkyHeader';
-import { SkyNotices } from './SkyNotices';
+import { SkyNotice } from './SkyNotice';
 import { SkyObjectSheet } from './SkyObjectSheet';
+import { MAX_OVERLAY_FONT_SCALE } from './SkyOverlay';
 import { SkySearch } from './SkySearch';
 
 interface Props {
@@ -100,44 +101,37 @@ export const SkyContent = observer(
           onDragStart={() => setPrefersDragging(true)}
           onTargetPress={setSheetTarget}
         />
-        <SkyHeader
-          viewpoint={viewpoint}
-          showsCamera={showsCamera}
-          onSearch={() => setSearching(true)}
-          onToggleCamera={compass.isMissing ? undefined : toggleCamera}
-        />
-        <SkyNotices compass={compass} camera={camera}>
-          {targetStatus && (
-            <Banner
-              icon="locate-outline"
-              message={describeGuidance(targetStatus, formatter)}
-              action={{
-                label: 'Done',
-                onPress: () => onGuideChange(undefined),
-              }}
-            />
-          )}
-        </SkyNotices>
-        <View
-          testID="sky-clear-area"
-          style={styles.clearArea}
-          onLayout={({ nativeEvent }) =>
-            setClearArea(toRectangle(nativeEvent.layout))
-          }
-        />
-        <SkyFooter
-          risings={risings}
-          placeName={fallbackPlace?.name}
-          formatter={formatter}
-          onTargetPress={setSheetTarget}
-        >
-          {!compass.isMissing && (
-            <DragModeButton
-              isDragMode={prefersDragging}
-              onChange={setPrefersDragging}
-            />
-          )}
-        </SkyFooter>
+        <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+          <SkyHeader
+            viewpoint={viewpoint}
+            showsCamera={showsCamera}
+            onSearch={() => setSearching(true)}
+            onToggleCamera={compass.isMissing ? undefined : toggleCamera}
+          />
+          <SkyNotice compass={compass} camera={camera} />
+          <View
+            testID="sky-clear-area"
+            style={styles.clearArea}
+            onLayout={({ nativeEvent }) =>
+              setClearArea(toRectangle(nativeEvent.layout))
+            }
+          />
+          <SkyFooter
+            risings={risings}
+            targetStatus={targetStatus}
+            placeName={fallbackPlace?.name}
+            formatter={formatter}
+            onTargetPress={setSheetTarget}
+            onGuideEnd={() => onGuideChange(undefined)}
+          >
+            {!compass.isMissing && (
+              <DragModeButton
+                isDragMode={prefersDragging}
+                onChange={setPrefersDragging}
+              />
+            )}
+          </SkyFooter>
+        </MaxFontScaleContext>
         {sheetTarget && (
           <SkyObjectSheet
             target={sheetTarget}
@@ -154,5 +148,5 @@ export const SkyContent = observer(
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  clearArea: { flex: 1, pointerEvents: 'none' },
+  clearArea: { flex: 1, marginBottom: SPACING.sm, pointerEvents: 'none' },
 });

@@ -1,30 +1,36 @@
 import type { Formatter } from '@earthshine/domain/format/Formatter';
-import type { Rising } from '@earthshine/domain/sky/riseAndSet';
+import type { Rising, TargetStatus } from '@earthshine/domain/sky/riseAndSet';
 import type { SkyTarget } from '@earthshine/domain/sky/skyTargets';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../../components/Banner';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Text } from '../../../components/Text';
 import { TimeZoneNote } from '../../../components/TimeZoneNote';
-import { Touchable } from '../../../components/Touchable';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
+import { SPACING } from '../../../theme/metrics';
+import { describeGuidance } from '../skyText';
 import { EdgePanel } from './EdgePanel';
+import { RisingList } from './RisingList';
 
 interface Props extends PropsWithChildren {
   risings: Rising[];
+  /** Set while the arrow leads to a target. */
+  targetStatus: TargetStatus | undefined;
   /** Set when the sky is that of a chosen place, not of the phone's position. */
   placeName: string | undefined;
   formatter: Formatter;
   onTargetPress(target: SkyTarget): void;
+  onGuideEnd(): void;
 }
 
-/** Lists the objects about to rise. `children` is a button above the list. */
+/** Says where the target is, or else lists the objects about to rise. `children` is a button above either. */
 export function SkyFooter({
   risings,
+  targetStatus,
   placeName,
   formatter,
   onTargetPress,
+  onGuideEnd,
   children,
 }: Props): ReactNode {
   return (
@@ -39,36 +45,25 @@ export function SkyFooter({
               <TimeZoneNote placeName={placeName} formatter={formatter} />
             </>
           )}
-          <SectionLabel>Rising within the hour</SectionLabel>
+          {!targetStatus && <SectionLabel>Rising within the hour</SectionLabel>}
         </View>
         {children}
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.list}
-      >
-        {risings.map(({ target, time }) => (
-          <Touchable
-            key={target.id}
-            aria-label={`${target.name} rises at ${formatter.formatTime(time)}`}
-            onPress={() => onTargetPress(target)}
-            style={styles.item}
-          >
-            <Chip
-              icon="arrow-up"
-              label={`${target.name} · ${formatter.formatTime(time)}`}
-            />
-          </Touchable>
-        ))}
-        {risings.length === 0 && (
-          <View style={styles.item}>
-            <Text variant="detail" color="textMuted">
-              Nothing bright.
-            </Text>
-          </View>
-        )}
-      </ScrollView>
+      {targetStatus ? (
+        <View style={styles.guidance}>
+          <Banner
+            icon="locate-outline"
+            message={describeGuidance(targetStatus, formatter)}
+            action={{ label: 'Done', onPress: onGuideEnd }}
+          />
+        </View>
+      ) : (
+        <RisingList
+          risings={risings}
+          formatter={formatter}
+          onTargetPress={onTargetPress}
+        />
+      )}
     </EdgePanel>
   );
 }
@@ -79,10 +74,10 @@ const styles = StyleSheet.create({
     // With large text, the button moves above the titles. This reverses `alignItems`.
     flexWrap: 'wrap-reverse',
     alignItems: 'flex-start',
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
   titles: { flexGrow: 1, flexBasis: '35%', gap: 2 },
-  list: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  item: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  guidance: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

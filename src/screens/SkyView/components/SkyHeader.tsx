@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/IconButton';
 import { PageHeader } from '../../../components/PageHeader';
-import { Text } from '../../../components/Text';
+import { MaxFontScaleContext, Text } from '../../../components/Text';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { SPACING } from '../../../theme/metrics';
 import { formatPosition } from '../skyText';
@@ -39,29 +39,32 @@ export const SkyHeader = observer(
     return (
       <EdgePanel edge="top">
         <View style={{ height: top }} />
-        <PageHeader title="Sky view">
-          <IconButton
-            icon="search-outline"
-            label="Search the sky"
-            onPress={onSearch}
-          />
-          {onToggleCamera && (
+        {/* Beside three buttons, a larger title wraps on a 320 pt screen. */}
+        <MaxFontScaleContext value={1}>
+          <PageHeader title="Sky view">
             <IconButton
-              icon="camera-outline"
-              label="Camera"
-              isSelected={showsCamera}
-              onPress={onToggleCamera}
+              icon="search-outline"
+              label="Search the sky"
+              onPress={onSearch}
             />
-          )}
-          <IconButton
-            icon="eye-outline"
-            label="Red light"
-            isSelected={isRedLight}
-            onPress={() =>
-              preferences.updateValues({ isRedLight: !isRedLight })
-            }
-          />
-        </PageHeader>
+            {onToggleCamera && (
+              <IconButton
+                icon="camera-outline"
+                label="Camera"
+                isSelected={showsCamera}
+                onPress={onToggleCamera}
+              />
+            )}
+            <IconButton
+              icon="eye-outline"
+              label="Red light"
+              isSelected={isRedLight}
+              onPress={() =>
+                preferences.updateValues({ isRedLight: !isRedLight })
+              }
+            />
+          </PageHeader>
+        </MaxFontScaleContext>
         <ViewDirection viewpoint={viewpoint} />
       </EdgePanel>
     );

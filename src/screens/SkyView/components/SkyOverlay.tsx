@@ -13,7 +13,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Viewpoint, ViewState } from '../Viewpoint';
 import { SkyDrawing } from './SkyDrawing';
 
-const MAX_FONT_SCALE = 1.4;
+/** Larger labels and controls would cover most of the sky on a small phone. */
+export const MAX_OVERLAY_FONT_SCALE = 1.3;
 const MIN_DRAG_DISTANCE = 16;
 
 export type OverlayContent = Pick<
@@ -40,7 +41,10 @@ export function SkyOverlay({
   onDragStart,
   onTargetPress,
 }: Props): ReactNode {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_OVERLAY_FONT_SCALE,
+  );
   const isOverCamera = cameraFieldOfViewDeg !== null;
 
   function buildFrame({ axes, fieldOfViewDeg }: ViewState): SkyFrame {

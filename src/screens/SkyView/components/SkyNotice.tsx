@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { useServices } from '../../../services/AppServices';
@@ -6,52 +6,60 @@ import { SPACING } from '../../../theme/metrics';
 import type { Compass } from '../useCompass';
 import type { SkyCamera } from '../useSkyCamera';
 
-interface Props extends PropsWithChildren {
+interface Props {
   compass: Compass;
   camera: SkyCamera;
 }
 
-/** The banners about the compass and the camera. `children` are further banners. */
-export function SkyNotices({ compass, camera, children }: Props): ReactNode {
+/** Shows at most one banner, since each covers sky: about the compass, or else the camera. */
+export function SkyNotice({ compass, camera }: Props): ReactNode {
   const { system } = useServices();
-  const [isCalibrationHidden, setCalibrationHidden] = useState(false);
-  return (
-    <View style={styles.notices}>
-      {compass.isMissing && (
+  const [isCompassHidden, setCompassHidden] = useState(false);
+  const hideAction = { label: 'Hide', onPress: () => setCompassHidden(true) };
+
+  function renderBanner(): ReactNode {
+    if (compass.isMissing && !isCompassHidden) {
+      return (
         <Banner
           icon="hand-left-outline"
           message="This device lacks a compass. Drag to look around."
+          action={hideAction}
         />
-      )}
-      {compass.isUnreliable && !isCalibrationHidden && (
+      );
+    }
+    if (compass.isUnreliable && !isCompassHidden) {
+      return (
         <Banner
           icon="infinite-outline"
           message="Calibrate: move phone in a figure eight"
-          action={{ label: 'Hide', onPress: () => setCalibrationHidden(true) }}
+          action={hideAction}
         />
-      )}
-      {camera.problem === 'denied' && (
+      );
+    }
+    if (camera.problem === 'denied') {
+      return (
         <Banner
           icon="camera-outline"
           message="The camera is off for Earthshine."
           action={{ label: 'Open Settings', onPress: system.openSettings }}
         />
-      )}
-      {camera.problem === 'failed' && (
+      );
+    }
+    if (camera.problem === 'failed') {
+      return (
         <Banner
           icon="camera-outline"
           message="The camera isn't available."
           action={{ label: 'Try again', onPress: camera.switchOn }}
         />
-      )}
-      {children}
-    </View>
-  );
+      );
+    }
+    return null;
+  }
+
+  return <View style={styles.notice}>{renderBanner()}</View>;
 }
 
 const styles = StyleSheet.create({
-  notices: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-  },
+  notice: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
 });
