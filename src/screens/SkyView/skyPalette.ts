@@ -16,7 +16,7 @@ export const PAINTS: Record<PaintName, { color: string; opacity?: number }> = {
   milkyWay: { color: '#B4BEFF', opacity: 0.055 },
   constellation: { color: '#7A9FD4', opacity: 0.6 },
   deepSky: { color: '#9AD6C3', opacity: 0.8 },
-  glow: { color: '#FFE2A0', opacity: 0.12 },
+  glow: { color: '#FFF1D6' },
   sun: { color: '#FFD700' },
   planet: { color: '#FFE2A0' },
   mars: { color: '#FF9D70' },

@@ -8,6 +8,12 @@ import type {
 import type { SkyTarget } from '@earthshine/domain/sky/skyTargets';
 
 const SUN_WARNING = 'Never look straight at the sun.';
+const DESCRIPTION_BY_BODY_ID: Partial<Record<string, string>> = {
+  sun: 'Our star',
+  moon: "Earth's moon",
+  uranus: 'Planet · needs binoculars',
+  neptune: 'Planet · needs a telescope',
+};
 
 /** Returns "East 98° · 16° up". */
 export function formatPosition({
@@ -60,7 +66,7 @@ export function describeGuidance(
 export function describeKind(target: SkyTarget): string {
   switch (target.kind) {
     case 'solarSystem':
-      return { sun: 'Our star', moon: "Earth's moon" }[target.id] ?? 'Planet';
+      return DESCRIPTION_BY_BODY_ID[target.id] ?? 'Planet';
     case 'star':
       return `Star · magnitude ${target.magnitude!.toFixed(2).replace('-', '−')}`;
     case 'constellation':

@@ -4,6 +4,7 @@ import { getHorizontalPosition } from '@earthshine/domain';
 import { GUIDE_RING_RADIUS } from '@earthshine/domain/sky/frame/guideShape';
 import { findTappedTarget } from '@earthshine/domain/sky/frame/hitTest';
 import {
+  containsPoint,
   createSquare,
   hasOverlap,
 } from '@earthshine/domain/sky/frame/rectangle';
@@ -149,6 +150,19 @@ for (const [azimuthDeg, side, expectedSign] of [
   });
 }
 
+it('keeps the arrow within a low clear area', () => {
+  const clearArea = { left: 0, top: 350, right: 400, bottom: 450 };
+  const direction = toLocalDirection({ azimuthDeg: 0, altitudeDeg: 80 });
+
+  const frame = buildFrame(
+    { azimuthDeg: 0, altitudeDeg: 0 },
+    { clearArea, guide: { targetId: 'mars', direction } },
+  );
+
+  const [vertices] = parseShape(frame, 'guide-arrow');
+  assert.ok(vertices.every((vertex) => containsPoint(clearArea, vertex)));
+});
+
 it('selects the object next to a tap', () => {
   const frame = buildFrame(getPosition('fomalhaut'));
 
@@ -178,6 +192,27 @@ it('never overlaps two labels', () => {
       assert.deepEqual(
         labels.filter(({ bounds }) => hasOverlap(bounds, label.bounds)),
         [label],
+      );
+    }
+  });
+});
+
+it('draws no constellation line through a label', () => {
+  checkEveryView((frame) => {
+    const midpoints = parseShape(frame, 'constellations')
+      // Rounding can move the midpoint of a shorter line into a label.
+      .filter(
+        ([start, end]) =>
+          Math.abs(end.x - start.x) > 1 && Math.abs(end.y - start.y) > 1,
+      )
+      .map(([start, end]) => ({
+        x: (start.x + end.x) / 2,
+        y: (start.y + end.y) / 2,
+      }));
+    for (const { bounds } of frame.labels) {
+      assert.deepEqual(
+        midpoints.filter((point) => containsPoint(bounds, point)),
+        [],
       );
     }
   });

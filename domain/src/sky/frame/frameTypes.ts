@@ -8,6 +8,11 @@ export interface Point {
   y: number;
 }
 
+export interface Line {
+  start: Point;
+  end: Point;
+}
+
 export interface Rectangle {
   left: number;
   top: number;

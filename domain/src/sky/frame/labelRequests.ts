@@ -8,7 +8,15 @@ import type { Projection } from './Projection';
 
 const SYMBOL_GAP = 6;
 const SYMBOL_SIDES: LabelSide[] = ['right', 'left', 'below', 'above'];
-const CONSTELLATION_SIDES: LabelSide[] = ['center', 'below', 'above'];
+const CONSTELLATION_PLACEMENTS: LabelRequest['placements'] = [
+  { side: 'center', gap: 0 },
+  { side: 'below', gap: 11 },
+  { side: 'above', gap: 11 },
+  { side: 'right', gap: 0 },
+  { side: 'left', gap: 0 },
+  { side: 'below', gap: 36 },
+  { side: 'above', gap: 36 },
+];
 const HORIZON_PLACEMENTS: LabelRequest['placements'] = [
   { side: 'below', gap: 6 },
   { side: 'belowRight', gap: 6 },
@@ -33,14 +41,14 @@ function createObjectRequest(
   const { id, kind, name } = target;
   const isConstellation = kind === 'constellation';
   const text = isConstellation ? name.toUpperCase() : name;
-  const sides = isConstellation ? CONSTELLATION_SIDES : SYMBOL_SIDES;
   const gap = getSymbolRadius(target) + SYMBOL_GAP;
+  const placements = isConstellation
+    ? CONSTELLATION_PLACEMENTS
+    : SYMBOL_SIDES.map((side) => ({ side, gap }));
   return {
     content: { id, kind, text, target },
     point,
-    placements: isGuided
-      ? GUIDED_PLACEMENTS
-      : sides.map((side) => ({ side, gap })),
+    placements: isGuided ? GUIDED_PLACEMENTS : placements,
   };
 }
 

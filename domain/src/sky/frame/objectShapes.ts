@@ -1,6 +1,6 @@
 import { interpolateVectors } from '../../astronomy/vector';
 import type { LocalSky } from '../LocalSky';
-import { getSkyTarget, type SkyTarget } from '../skyTargets';
+import { getSkyTarget, isStarFainterThan, type SkyTarget } from '../skyTargets';
 import type { PaintName, Point, ProjectedObject, SkyShape } from './frameTypes';
 import type { Projection } from './Projection';
 import { formatCircle, formatPolygon, movePoint } from './svgPath';
@@ -16,7 +16,8 @@ const SYMBOL_RADIUS_BY_ID: Partial<Record<string, number>> = {
 };
 const DEFAULT_SYMBOL_RADIUS = 5;
 const MOON_VERTEX_COUNT = 32;
-const GLOW_SCALE = 1.7;
+const GLOW_SCALE = 3;
+const MAX_GLOWING_MAGNITUDE = 1.6;
 const PAINT_BY_ID: Partial<Record<string, PaintName>> = {
   sun: 'sun',
   moon: 'moonUnlit',
@@ -34,6 +35,23 @@ function formatSymbols(objects: ProjectedObject[], scale: number = 1): string {
       formatCircle(point, scale * getSymbolRadius(target)),
     )
     .join('');
+}
+
+function hasGlow(target: SkyTarget): boolean {
+  return target.kind === 'star'
+    ? !isStarFainterThan(target, MAX_GLOWING_MAGNITUDE)
+    : target.kind === 'solarSystem';
+}
+
+/** One path per object, because the glow's gradient spans the bounds of its path. */
+export function buildGlowShapes(objects: ProjectedObject[]): SkyShape[] {
+  return objects
+    .filter(({ target }) => hasGlow(target))
+    .map((object) => ({
+      id: `glow-${object.target.id}`,
+      paint: 'glow',
+      path: formatSymbols([object], GLOW_SCALE),
+    }));
 }
 
 /** The lit part lies between the limb that faces `sunAngleRad` and the terminator, a half ellipse. */
@@ -96,7 +114,6 @@ export function buildObjectShapes(
       path: formatSymbols(deepSkyObjects),
       strokeWidth: 1,
     },
-    { id: 'glow', paint: 'glow', path: formatSymbols(bodies, GLOW_SCALE) },
     ...bodies.map((body) => ({
       id: body.target.id,
       paint: PAINT_BY_ID[body.target.id] ?? 'planet',

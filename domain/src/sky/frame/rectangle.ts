@@ -1,4 +1,4 @@
-import type { Point, Rectangle } from './frameTypes';
+import type { Line, Point, Rectangle } from './frameTypes';
 
 export function containsPoint(rectangle: Rectangle, { x, y }: Point): boolean {
   return (
@@ -32,4 +32,31 @@ export function createSquare({ x, y }: Point, halfSize: number): Rectangle {
     right: x + halfSize,
     bottom: y + halfSize,
   };
+}
+
+/** Returns the parts of `line` that lie outside the rectangle, by the Liang–Barsky algorithm. */
+export function subtractRectangle(
+  line: Line,
+  { left, top, right, bottom }: Rectangle,
+): Line[] {
+  const { start, end } = line;
+  const width = end.x - start.x;
+  const height = end.y - start.y;
+  // A fraction is infinite for an edge that the line is parallel to, and NaN for one that it lies on.
+  const xFractions = [(left - start.x) / width, (right - start.x) / width];
+  const yFractions = [(top - start.y) / height, (bottom - start.y) / height];
+  const entry = Math.max(0, Math.min(...xFractions), Math.min(...yFractions));
+  const exit = Math.min(1, Math.max(...xFractions), Math.max(...yFractions));
+  const crossesRectangle = entry < exit;
+  if (!crossesRectangle) {
+    return [line];
+  }
+  const getPoint = (fraction: number): Point => ({
+    x: start.x + fraction * width,
+    y: start.y + fraction * height,
+  });
+  return [
+    ...(entry > 0 ? [{ start, end: getPoint(entry) }] : []),
+    ...(exit < 1 ? [{ start: getPoint(exit), end }] : []),
+  ];
 }

@@ -13,7 +13,7 @@ import { buildGuideShape } from './guideShape';
 import { layOutLabels } from './labelLayout';
 import { listLabelRequests } from './labelRequests';
 import { buildMilkyWayShapes } from './milkyWayShapes';
-import { buildObjectShapes } from './objectShapes';
+import { buildGlowShapes, buildObjectShapes } from './objectShapes';
 import { Projection } from './Projection';
 import { buildConstellationShape, buildStarShape } from './starShapes';
 
@@ -67,19 +67,21 @@ export function buildSkyFrame({
   const guideShapes = guide
     ? [buildGuideShape(guide.direction, clearArea, projection)]
     : [];
-  const shapes = [
-    ...buildMilkyWayShapes(scene.sky, projection),
-    buildConstellationShape(scene.figures, projection),
-    ...scene.starGroups.map((group) => buildStarShape(group, projection)),
-    ...buildObjectShapes(objects, scene.sky, projection),
-    ...buildGroundShapes(horizonLabels, projection),
-    ...guideShapes,
-  ].filter(({ path }) => path !== '');
   const labels = layOutLabels(
     listLabelRequests(objects, horizonLabels, guide?.targetId, projection),
     clearArea,
     guideShapes.map(({ bounds }) => bounds),
     fontScale,
   );
+  const labelAreas = labels.map(({ bounds }) => bounds);
+  const shapes = [
+    ...buildMilkyWayShapes(scene.sky, projection),
+    buildConstellationShape(scene.figures, labelAreas, projection),
+    ...buildGlowShapes(objects),
+    ...scene.starGroups.map((group) => buildStarShape(group, projection)),
+    ...buildObjectShapes(objects, scene.sky, projection),
+    ...buildGroundShapes(horizonLabels, projection),
+    ...guideShapes,
+  ].filter(({ path }) => path !== '');
   return { shapes, labels, objects };
 }

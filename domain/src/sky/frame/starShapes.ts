@@ -1,9 +1,9 @@
 import { clipSegment, type Segment } from '../clipping';
 import type { ConstellationFigure } from '../skyScene';
 import type { StarGroup } from '../starGroups';
-import type { SkyShape } from './frameTypes';
+import type { Line, Rectangle, SkyShape } from './frameTypes';
 import { NEAR_PLANE_DEPTH, type Projection } from './Projection';
-import { hasOverlap } from './rectangle';
+import { hasOverlap, subtractRectangle } from './rectangle';
 import { formatDot, formatLine } from './svgPath';
 
 export function buildStarShape(
@@ -17,7 +17,11 @@ export function buildStarShape(
   return { id, paint: color, path, strokeWidth: diameter };
 }
 
-function formatSegment(segment: Segment, projection: Projection): string {
+function formatSegment(
+  segment: Segment,
+  labelAreas: Rectangle[],
+  projection: Projection,
+): string {
   const front = clipSegment(segment, projection.axes.forward, NEAR_PLANE_DEPTH);
   if (!front) {
     return '';
@@ -30,11 +34,22 @@ function formatSegment(segment: Segment, projection: Projection): string {
     right: Math.max(start.x, end.x),
     bottom: Math.max(start.y, end.y),
   };
-  return hasOverlap(bounds, projection.bounds) ? formatLine(start, end) : '';
+  if (!hasOverlap(bounds, projection.bounds)) {
+    return '';
+  }
+  let lines: Line[] = [{ start, end }];
+  for (const area of labelAreas) {
+    if (hasOverlap(bounds, area)) {
+      lines = lines.flatMap((line) => subtractRectangle(line, area));
+    }
+  }
+  return lines.map(formatLine).join('');
 }
 
+/** Leaves a gap where a line would cross one of `labelAreas`. */
 export function buildConstellationShape(
   figures: ConstellationFigure[],
+  labelAreas: Rectangle[],
   projection: Projection,
 ): SkyShape {
   return {
@@ -43,7 +58,7 @@ export function buildConstellationShape(
     path: figures
       .filter(({ bounds }) => projection.intersectsSphere(bounds))
       .flatMap(({ segments }) => segments)
-      .map((segment) => formatSegment(segment, projection))
+      .map((segment) => formatSegment(segment, labelAreas, projection))
       .join(''),
     strokeWidth: 1,
   };

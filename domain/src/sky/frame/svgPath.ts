@@ -1,4 +1,4 @@
-import type { Point } from './frameTypes';
+import type { Line, Point } from './frameTypes';
 
 /** Rounds to 0.1 pt, which keeps paths short and motion smooth. */
 function formatPoint({ x, y }: Point): string {
@@ -22,7 +22,7 @@ export function formatDot(center: Point): string {
   return `M${formatPoint(center)}h0.01`;
 }
 
-export function formatLine(start: Point, end: Point): string {
+export function formatLine({ start, end }: Line): string {
   return `M${formatPoint(start)}L${formatPoint(end)}`;
 }
 

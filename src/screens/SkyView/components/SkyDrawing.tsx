@@ -10,6 +10,7 @@ import { TITLE_FONT } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 import { LABEL_COLORS, PAINTS } from '../skyPalette';
 import type { Viewpoint, ViewState } from '../Viewpoint';
+import { GLOW_FILL, GlowGradient } from './GlowGradient';
 
 const GROUND_OPACITY_OVER_CAMERA = 0.35;
 /** In red light, these are as bright as text. */
@@ -40,6 +41,7 @@ export function SkyDrawing({
   );
   return (
     <Svg width="100%" height="100%">
+      <GlowGradient />
       {shapes.map(({ id, paint, path, strokeWidth }) => {
         const { opacity } = PAINTS[paint];
         const color =
@@ -53,7 +55,7 @@ export function SkyDrawing({
             key={id}
             testID={`sky-shape-${id}`}
             d={path}
-            fill={color}
+            fill={paint === 'glow' ? GLOW_FILL : color}
             fillOpacity={
               isTranslucentGround ? GROUND_OPACITY_OVER_CAMERA : opacity
             }
