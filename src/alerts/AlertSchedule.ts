@@ -15,7 +15,7 @@ import { PersistedValue } from '../stores/PersistedValue';
 const STORAGE_KEY = 'alertSchedule';
 /** An alert that is due sooner is displayed at once, because a trigger in the past is refused. */
 const MIN_TRIGGER_DELAY_MS = 5 * SECOND_MS;
-/** Longer than a wrong phone clock could keep the server offering the alert. */
+/** A record outlives its alert, so that a repeated offer is ignored even after the clock is set forward. */
 const RECORD_LIFETIME_MS = 7 * DAY_MS;
 
 const recordSchema = alertOfferSchema
@@ -35,7 +35,10 @@ export interface ScheduleServices {
   notifications: NotificationService;
 }
 
-/** Turns offers into notifications, and records the outcome for the server. Calls must not overlap. */
+/**
+ * Turns offers into notifications, and records the outcome for the server.
+ * All times are on the phone's clock. Calls must not overlap.
+ */
 export class AlertSchedule {
   private readonly records: PersistedValue<AlertRecord[]>;
 

@@ -1,4 +1,5 @@
 import type { DeliveryReport } from '@earthshine/domain/alerts/alertApi';
+import { convertToPhoneClock } from '@earthshine/domain/alerts/clockSkew';
 import { v4 as createUuid } from 'uuid';
 import { requestOffers, sendDeliveryReport } from '../api/alerts';
 import type {
@@ -13,7 +14,7 @@ import { AlertSchedule, type ScheduleServices } from './AlertSchedule';
 import { TaskQueue } from './TaskQueue';
 
 const INSTALLATION_ID_KEY = 'installationId';
-/** Replacing an alert takes three requests. The limit ends the loop on a phone whose clock is wrong. */
+/** Replacing an alert takes three requests. A report that remains goes with the next sync. */
 const MAX_REQUEST_COUNT = 4;
 
 function isEmptyReport({
@@ -65,6 +66,7 @@ export class LocalPushGateway implements PushGateway {
     connection: GatewayConnection,
     parameters: SyncParameters,
   ): Promise<void> {
+    const { clock } = this.services;
     let report = await this.createReport();
     for (
       let requestCount = 0;
@@ -76,7 +78,15 @@ export class LocalPushGateway implements PushGateway {
         ...report,
         pushToken: await this.register(),
       };
-      const offers = await requestOffers(connection.authenticatedApi, request);
+      const start = clock.getTime();
+      const response = await requestOffers(
+        connection.authenticatedApi,
+        request,
+      );
+      const offers = convertToPhoneClock(response, {
+        start,
+        end: clock.getTime(),
+      });
       await this.applyResponse(connection, async () => {
         await this.schedule.markReported(request);
         await this.schedule.applyOffers(offers);

@@ -1,10 +1,10 @@
 import {
-  type AlertOffer,
   type DeliveryReport,
   followListSchema,
   type InboxItem,
   inboxSchema,
   type SyncRequest,
+  type SyncResponse,
   syncResponseSchema,
 } from '@earthshine/domain/alerts/alertApi';
 import {
@@ -59,9 +59,9 @@ export async function saveFollow(
 export async function requestOffers(
   authenticatedApi: ApiClient,
   request: SyncRequest,
-): Promise<AlertOffer[]> {
+): Promise<SyncResponse> {
   const response = await authenticatedApi.post('/alerts/sync', request);
-  return syncResponseSchema.parse(response.data).items;
+  return syncResponseSchema.parse(response.data);
 }
 
 export async function sendDeliveryReport(

@@ -57,8 +57,11 @@ export const alertOfferSchema = alertFieldsSchema.extend({
 export type AlertOffer = z.infer<typeof alertOfferSchema>;
 
 export const syncResponseSchema = z.object({
+  /** Lets a phone whose clock is wrong convert the times of `items`. */
+  serverTime: isoTimeSchema,
   items: z.array(alertOfferSchema),
 });
+export type SyncResponse = z.infer<typeof syncResponseSchema>;
 
 const inboxItemSchema = alertFieldsSchema.extend({
   userId: z.string(),

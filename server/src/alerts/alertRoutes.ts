@@ -8,6 +8,7 @@ import {
   type PhenomenonSummary,
   phenomenonSummarySchema,
 } from '@earthshine/domain/catalog/catalogApi';
+import { toIsoTime } from '@earthshine/domain/time/isoTime';
 import { Router } from 'express';
 import { requireSession, runUserTransaction } from '../auth/sessions';
 import { type Catalog, requirePhenomenon } from '../catalog/catalog';
@@ -89,9 +90,8 @@ export function createAlertRouter(dependencies: AppDependencies): Router {
   router.post('/alerts/sync', async (request, response) => {
     const session = await requireSession(dependencies, request);
     const syncRequest = parseInput(syncRequestSchema, request.body);
-    response.json({
-      items: await syncAlerts(dependencies, session, syncRequest),
-    });
+    const items = await syncAlerts(dependencies, session, syncRequest);
+    response.json({ serverTime: toIsoTime(clock.getTime()), items });
   });
 
   // For a phone that has cancellations to report, but requests no alerts.
