@@ -36,6 +36,8 @@ export interface UserProfile {
 /** The production gateway on a phone that misses syncs, repeats them and loses responses. */
 export class SimulatedPhone {
   readonly notifications: MemoryNotifications;
+  /** The times of the syncs that lost no response. */
+  readonly syncTimes: number[] = [];
 
   private readonly gateway: LocalPushGateway;
   private readonly apis: ApiClient[];
@@ -45,7 +47,7 @@ export class SimulatedPhone {
   constructor(
     readonly profile: UserProfile,
     urls: string[],
-    clock: Clock,
+    private readonly clock: Clock,
     seed: number,
   ) {
     this.getRandom = createRandom(seed);
@@ -110,6 +112,7 @@ export class SimulatedPhone {
         { authenticatedApi, isCurrent: () => true },
         { ...this.profile.city, units: 'metric', timeFormat: '24h' },
       );
+      this.syncTimes.push(this.clock.getTime());
     } catch (error) {
       if (!(error instanceof LostResponseError)) {
         throw error;

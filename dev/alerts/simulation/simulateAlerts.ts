@@ -3,14 +3,13 @@ import {
   type ForecastItem,
   todayForecastSchema,
 } from '@earthshine/domain/forecast/forecastApi';
-import { MIN_SCORE_BY_VERDICT } from '@earthshine/domain/forecast/score';
 import { DAY_MS, HOUR_MS } from '@earthshine/domain/time/durations';
 import { toIsoTime } from '@earthshine/domain/time/isoTime';
 import { createRandom, pickItem } from '../../../bench/support/random';
 import { type ApiClient, createApiClient } from '../../../src/api/client';
+import type { RareForecast, SimulationOutcome } from './rareEvents';
 import { runWithServerPair } from './serverPair';
 import { type City, SimulatedPhone, type UserProfile } from './SimulatedPhone';
-import type { UserOutcome } from './violations';
 
 const SEED = 20270108;
 const MEAN_SYNC_INTERVAL_MS = 6 * HOUR_MS;
@@ -39,11 +38,6 @@ export interface SimulationSettings {
   userCount: number;
   startDate: string;
   dayCount: number;
-}
-
-export interface SimulationOutcome extends UserOutcome {
-  /** The rare entries that Today showed at the user's minimum verdict, at most 6 h before their window. */
-  qualifyingRareIds: string[];
 }
 
 async function fetchTodayItems(
@@ -92,17 +86,14 @@ function isImminentRareItem(
 
 async function collectOutcome(
   phone: SimulatedPhone,
-  rareItems: ForecastItem[],
+  rareForecasts: RareForecast[],
 ): Promise<SimulationOutcome> {
-  const minScore = MIN_SCORE_BY_VERDICT[phone.profile.prefs.minVerdict];
-  const rareIds = rareItems
-    .filter(({ window }) => window.score >= minScore)
-    .map(({ phenomenon }) => phenomenon.id);
   return {
     ...phone.profile,
     displayedAlerts: phone.notifications.displayed,
     inbox: await phone.fetchFinalInbox(),
-    qualifyingRareIds: [...new Set(rareIds)],
+    syncTimes: phone.syncTimes,
+    rareForecasts,
   };
 }
 
@@ -148,22 +139,26 @@ async function runSimulation(
     phones.push(phone);
   }
 
-  const rareItemsByCity = new Map<City, ForecastItem[]>(
+  const rareForecastsByCity = new Map<City, RareForecast[]>(
     phones.map(({ profile }) => [profile.city, []]),
   );
   while (now < start + dayCount * DAY_MS) {
     now += Math.round((0.5 + getRandom()) * MEAN_SYNC_INTERVAL_MS);
     await publishConditions();
-    for (const [city, rareItems] of rareItemsByCity) {
+    for (const [city, rareForecasts] of rareForecastsByCity) {
       const cityPhones = phones.filter(({ profile }) => profile.city === city);
       await Promise.all(cityPhones.map((phone) => phone.runBackgroundTask()));
       const items = await fetchTodayItems(apis[0], city);
-      rareItems.push(...items.filter((item) => isImminentRareItem(item, now)));
+      rareForecasts.push(
+        ...items
+          .filter((item) => isImminentRareItem(item, now))
+          .map((item) => ({ ...item, shownAt: now })),
+      );
     }
   }
   return Promise.all(
     phones.map((phone) =>
-      collectOutcome(phone, rareItemsByCity.get(phone.profile.city)!),
+      collectOutcome(phone, rareForecastsByCity.get(phone.profile.city)!),
     ),
   );
 }

@@ -9,13 +9,33 @@ export interface UserOutcome extends UserProfile {
   inbox: InboxItem[];
 }
 
-function countCapViolations({ displayedAlerts }: UserOutcome): number {
-  const times = displayedAlerts.map(({ fireAt }) => Date.parse(fireAt));
-  const countAlertsFrom = (start: number, dayCount: number): number =>
-    times.filter((time) => time >= start && time < start + dayCount * DAY_MS)
-      .length;
+export function listFireTimes({ displayedAlerts }: UserOutcome): number[] {
+  return displayedAlerts.map(({ fireAt }) => Date.parse(fireAt));
+}
+
+function countTimesFrom(
+  start: number,
+  dayCount: number,
+  times: number[],
+): number {
   return times.filter(
-    (time) => countAlertsFrom(time, 1) > 1 || countAlertsFrom(time, 7) > 3,
+    (time) => time >= start && time < start + dayCount * DAY_MS,
+  ).length;
+}
+
+export function isOverDailyCap(times: number[]): boolean {
+  return times.some((time) => countTimesFrom(time, 1, times) > 1);
+}
+
+export function isOverWeeklyCap(times: number[]): boolean {
+  return times.some((time) => countTimesFrom(time, 7, times) > 3);
+}
+
+function countCapViolations(outcome: UserOutcome): number {
+  const times = listFireTimes(outcome);
+  return times.filter(
+    (time) =>
+      countTimesFrom(time, 1, times) > 1 || countTimesFrom(time, 7, times) > 3,
   ).length;
 }
 
@@ -28,22 +48,23 @@ function countDuplicates({ displayedAlerts }: UserOutcome): number {
   return keys.length - new Set(keys).size;
 }
 
-function countQuietHourAlerts({
-  displayedAlerts,
-  city,
-  prefs: { quietStart, quietEnd },
-}: UserOutcome): number {
-  const format = new Intl.DateTimeFormat('en-GB', {
+export function isInQuietHours(
+  time: number,
+  { city, prefs: { quietStart, quietEnd } }: UserProfile,
+): boolean {
+  const clockTime = new Date(time).toLocaleTimeString('en-GB', {
     timeZone: city.timeZone,
     timeStyle: 'short',
   });
-  return displayedAlerts
-    .map(({ displayedAt }) => format.format(displayedAt))
-    .filter((clockTime) =>
-      quietStart <= quietEnd
-        ? clockTime >= quietStart && clockTime < quietEnd
-        : clockTime >= quietStart || clockTime < quietEnd,
-    ).length;
+  return quietStart <= quietEnd
+    ? clockTime >= quietStart && clockTime < quietEnd
+    : clockTime >= quietStart || clockTime < quietEnd;
+}
+
+function countQuietHourAlerts(outcome: UserOutcome): number {
+  return outcome.displayedAlerts.filter(({ displayedAt }) =>
+    isInQuietHours(displayedAt, outcome),
+  ).length;
 }
 
 /** Counts the alerts that were displayed or are in the inbox, but not both. */
