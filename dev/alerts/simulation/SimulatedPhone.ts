@@ -15,7 +15,10 @@ import {
 } from '../../../src/api/client';
 import type { Clock } from '../../../src/services/coreServices';
 import { createMemoryStorage } from '../../memoryStorage';
-import { MemoryNotifications } from '../MemoryNotifications';
+import {
+  type DisplayedAlert,
+  MemoryNotifications,
+} from '../MemoryNotifications';
 
 const SKIPPED_SYNC_PROBABILITY = 0.2;
 const CONCURRENT_SYNC_PROBABILITY = 0.3;
@@ -31,14 +34,16 @@ export interface UserProfile {
   city: City;
   prefs: Pick<AlertPrefs, 'quietStart' | 'quietEnd' | 'minVerdict'>;
   followedIds: string[];
+  /** The phone's time minus the true time. */
+  clockSkewMs: number;
 }
 
 /** The production gateway on a phone that misses syncs, repeats them and loses responses. */
 export class SimulatedPhone {
-  readonly notifications: MemoryNotifications;
   /** The times of the syncs that lost no response. */
   readonly syncTimes: number[] = [];
 
+  private readonly notifications: MemoryNotifications;
   private readonly gateway: LocalPushGateway;
   private readonly apis: ApiClient[];
   private readonly getRandom: () => number;
@@ -51,9 +56,10 @@ export class SimulatedPhone {
     seed: number,
   ) {
     this.getRandom = createRandom(seed);
-    this.notifications = new MemoryNotifications(clock);
+    const phoneClock = { getTime: () => clock.getTime() + profile.clockSkewMs };
+    this.notifications = new MemoryNotifications(phoneClock);
     this.gateway = new LocalPushGateway({
-      clock,
+      clock: phoneClock,
       storage: createMemoryStorage(),
       notifications: this.notifications,
     });
@@ -96,6 +102,14 @@ export class SimulatedPhone {
         ? this.apis
         : [pickItem(this.apis, this.getRandom)];
     await Promise.all(apis.map((api) => this.syncAlerts(api)));
+  }
+
+  /** `displayedAt` is the true time. */
+  listDisplayedAlerts(): DisplayedAlert[] {
+    return this.notifications.displayed.map((alert) => ({
+      ...alert,
+      displayedAt: alert.displayedAt - this.profile.clockSkewMs,
+    }));
   }
 
   /** Sends the last report over a reliable network, and then reads the inbox. */

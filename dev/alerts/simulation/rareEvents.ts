@@ -7,7 +7,7 @@ import {
   isInQuietHours,
   isOverDailyCap,
   isOverWeeklyCap,
-  listFireTimes,
+  listDisplayTimes,
   type UserOutcome,
 } from './violations';
 
@@ -61,7 +61,7 @@ function getMissCause(
   forecast: RareForecast,
   outcome: SimulationOutcome,
 ): MissCause {
-  const fireTimes = listFireTimes(outcome);
+  const displayTimes = listDisplayTimes(outcome);
   let times = listAlertTimes(forecast);
   if (times.length === 0) {
     return 'under 30 minutes left at the first forecast';
@@ -70,11 +70,11 @@ function getMissCause(
   if (times.length === 0) {
     return 'quiet hours';
   }
-  times = times.filter((time) => !isOverWeeklyCap([...fireTimes, time]));
+  times = times.filter((time) => !isOverWeeklyCap([...displayTimes, time]));
   if (times.length === 0) {
     return 'weekly cap';
   }
-  if (times.every((time) => isOverDailyCap([...fireTimes, time]))) {
+  if (times.every((time) => isOverDailyCap([...displayTimes, time]))) {
     return 'daily cap';
   }
   return outcome.syncTimes.includes(forecast.shownAt)

@@ -3,7 +3,7 @@ import {
   type ForecastItem,
   todayForecastSchema,
 } from '@earthshine/domain/forecast/forecastApi';
-import { DAY_MS, HOUR_MS } from '@earthshine/domain/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@earthshine/domain/time/durations';
 import { toIsoTime } from '@earthshine/domain/time/isoTime';
 import { createRandom, pickItem } from '../../../bench/support/random';
 import { type ApiClient, createApiClient } from '../../../src/api/client';
@@ -33,6 +33,7 @@ const QUIET_HOURS = [
   { quietStart: '21:30', quietEnd: '08:15' },
   { quietStart: '09:00', quietEnd: '17:00' },
 ];
+const CLOCK_SKEWS_MS = [0, 10 * MINUTE_MS, -3 * HOUR_MS];
 
 export interface SimulationSettings {
   userCount: number;
@@ -54,15 +55,17 @@ async function fetchTodayItems(
 /** Users follow the best of their city, so that the caps are always under pressure. */
 async function createProfile(
   api: ApiClient,
-  city: City,
+  index: number,
   getRandom: () => number,
 ): Promise<UserProfile> {
+  const city = CITIES[index % CITIES.length];
   const bestItems = (await fetchTodayItems(api, city)).slice(
     0,
     2 * FOLLOW_COUNT,
   );
   return {
     city,
+    clockSkewMs: CLOCK_SKEWS_MS[index % CLOCK_SKEWS_MS.length],
     prefs: {
       ...pickItem(QUIET_HOURS, getRandom),
       minVerdict: pickItem(['worth', 'possible'], getRandom),
@@ -90,7 +93,7 @@ async function collectOutcome(
 ): Promise<SimulationOutcome> {
   return {
     ...phone.profile,
-    displayedAlerts: phone.notifications.displayed,
+    displayedAlerts: phone.listDisplayedAlerts(),
     inbox: await phone.fetchFinalInbox(),
     syncTimes: phone.syncTimes,
     rareForecasts,
@@ -124,11 +127,7 @@ async function runSimulation(
   await publishConditions();
   const phones: SimulatedPhone[] = [];
   for (let index = 0; index < userCount; index += 1) {
-    const profile = await createProfile(
-      apis[0],
-      CITIES[index % CITIES.length],
-      getRandom,
-    );
+    const profile = await createProfile(apis[0], index, getRandom);
     const phone = new SimulatedPhone(
       profile,
       urls,

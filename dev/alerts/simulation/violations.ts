@@ -9,8 +9,8 @@ export interface UserOutcome extends UserProfile {
   inbox: InboxItem[];
 }
 
-export function listFireTimes({ displayedAlerts }: UserOutcome): number[] {
-  return displayedAlerts.map(({ fireAt }) => Date.parse(fireAt));
+export function listDisplayTimes({ displayedAlerts }: UserOutcome): number[] {
+  return displayedAlerts.map(({ displayedAt }) => displayedAt);
 }
 
 function countTimesFrom(
@@ -32,7 +32,7 @@ export function isOverWeeklyCap(times: number[]): boolean {
 }
 
 function countCapViolations(outcome: UserOutcome): number {
-  const times = listFireTimes(outcome);
+  const times = listDisplayTimes(outcome);
   return times.filter(
     (time) =>
       countTimesFrom(time, 1, times) > 1 || countTimesFrom(time, 7, times) > 3,
