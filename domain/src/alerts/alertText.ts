@@ -8,14 +8,17 @@ import {
 import { VERDICT_LABELS } from '../forecast/score';
 import type { InputFreshness } from '../forecast/staleness';
 import type { Formatter } from '../format/Formatter';
-import { getCompassPoint } from '../geo/compassPoints';
+import { HOUR_MS } from '../time/durations';
 import type { AlertKind } from './alertPrefs';
 
 const TITLE_PREFIXES: Record<AlertKind, string> = {
-  seasonOpening: 'Now in season',
+  seasonOpening: 'In season',
   windowApproaching: 'Coming up',
   rareNearby: 'Rare sight',
 };
+
+/** A longer window in the sky also names its peak. */
+const LONG_WINDOW_MS = 2 * HOUR_MS;
 
 export interface AlertText {
   title: string;
@@ -24,25 +27,28 @@ export interface AlertText {
 
 /** Names the weekday rather than "tonight", because the text stays in the inbox. */
 function describeTime(
-  { start, end, isHourUnknown }: ForecastWindow,
+  { start, end, peakAt, target, isHourUnknown }: ForecastWindow,
   formatter: Formatter,
 ): string {
   const weekday = formatter.toLocalDateTime(start).format('ddd');
-  return isHourUnknown
-    ? `${weekday} (ask locally for the time)`
-    : `${weekday} ${formatter.formatTimeRange(start, end)}`;
+  if (isHourUnknown) {
+    return `${weekday} (ask locally for the time)`;
+  }
+  const range = `${weekday} ${formatter.formatTimeRange(start, end)}`;
+  const isLong = Date.parse(end) - Date.parse(start) > LONG_WINDOW_MS;
+  return target && isLong && Date.parse(peakAt) > formatter.now
+    ? `${range} (best around ${formatter.formatTime(peakAt)})`
+    : range;
 }
 
-function describePlace(
-  { site, distanceKm, bearingDeg }: ForecastItem,
-  formatter: Formatter,
-): string {
+function describePlace(item: ForecastItem, formatter: Formatter): string {
+  const { site, distanceKm } = item;
   if (site.id === OBSERVER_SITE_ID) {
     return 'right here';
   }
   return distanceKm === 0
     ? site.name
-    : `${site.name}, ${formatter.formatDistance(distanceKm)} ${getCompassPoint(bearingDeg).abbreviation}`;
+    : `${site.name}, ${formatter.formatDisplacement(item)}`;
 }
 
 function describeVerdict({

@@ -43,6 +43,15 @@ it("gives the time, the place and the model run in the user's formats", () => {
   );
 });
 
+it('names the peak of a long window in the sky', () => {
+  const target = { azimuthDeg: 180, altitudeDeg: 40 };
+
+  assert.match(
+    createBody({ target, peakAt: '2027-01-08T11:00Z' }),
+    /1:30\u00a0PM \(best around 11:00\u00a0AM\), The Marsh/,
+  );
+});
+
 it('names every caveat', () => {
   assert.match(
     createBody({ caveats: ['faint', 'lowHorizon', 'moonlit'] }),
