@@ -1,8 +1,11 @@
+import type { AlertKind } from './alertPrefs';
 import type { Alert, AlertContext, AlertWindow } from './alertTypes';
-import { isWithinCaps } from './caps';
-import { isRepeatOf, listAcceptedKinds } from './eligibility';
+import { isWithinCaps, listCapExpiryTimes } from './caps';
+import { listAcceptedKinds } from './eligibility';
+import { getFireTime } from './fireTime';
+import { isClearlyBetter, isRepeatOf } from './repeats';
 
-/** An eligible window with the time at which it would alert. */
+/** An eligible window with the time at which it would alert without the caps. */
 export interface TimedWindow extends AlertWindow {
   fireAt: number;
 }
@@ -40,6 +43,23 @@ function compareCandidates(
   );
 }
 
+/** Delays a rare event until the caps allow it beside `alerts`, if its window lasts that long. */
+export function getAlertTime(
+  window: TimedWindow,
+  kind: AlertKind,
+  alerts: Alert[],
+  { prefs, timeZoneRules }: AlertContext,
+): number {
+  if (kind !== 'rareNearby' || canAddAlert(window, alerts)) {
+    return window.fireAt;
+  }
+  const delayedTime = listCapExpiryTimes(alerts.map(({ fireAt }) => fireAt))
+    .filter((time) => time > window.fireAt)
+    .flatMap((time) => getFireTime(window, time, prefs, timeZoneRules) ?? [])
+    .find((fireAt) => canAddAlert({ fireAt }, alerts));
+  return delayedTime ?? window.fireAt;
+}
+
 /** Returns null when every kind that the user accepts would repeat one of `alerts`. */
 function createCandidate(
   window: TimedWindow,
@@ -53,32 +73,31 @@ function createCandidate(
   if (!kind) {
     return null;
   }
-  const { id, phenomenon, observingDay, seasonKey, fireAt } = window;
+  const { id, phenomenon, observingDay, seasonKey, score } = window;
   return {
     phenomenonId: phenomenon.id,
     rarity: phenomenon.rarity,
     windowId: id,
     observingDay,
     seasonKey,
+    score,
     kind,
-    fireAt,
+    fireAt: getAlertTime(window, kind, alerts, context),
     window,
   };
 }
 
-/** An opening or a rare event is announced on its first day, not on its best. */
-function hasEarlierAnnouncement(
-  candidate: AlertCandidate,
+/** An entry alerts on its first day. Only a followed window that is clearly better goes before that. */
+function yieldsToEarlierDay(
+  { phenomenonId, kind, observingDay, window }: AlertCandidate,
   candidates: AlertCandidate[],
 ): boolean {
-  return (
-    candidate.kind !== 'windowApproaching' &&
-    candidates.some(
-      ({ phenomenonId, kind, observingDay }) =>
-        phenomenonId === candidate.phenomenonId &&
-        kind === candidate.kind &&
-        observingDay < candidate.observingDay,
-    )
+  return candidates.some(
+    (other) =>
+      other.phenomenonId === phenomenonId &&
+      other.kind === kind &&
+      other.observingDay < observingDay &&
+      !(kind === 'windowApproaching' && isClearlyBetter(window, other)),
   );
 }
 
@@ -107,7 +126,7 @@ export function selectCandidates(
         canAddAlert(candidate, alerts),
     );
   const best = candidates
-    .filter((candidate) => !hasEarlierAnnouncement(candidate, candidates))
+    .filter((candidate) => !yieldsToEarlierDay(candidate, candidates))
     .sort(compareCandidates)
     .at(0);
   return best

@@ -3,6 +3,7 @@ import { toLocalDateTime } from '../time/timeZone';
 import {
   type AlertCandidate,
   canAddAlert,
+  getAlertTime,
   getPriority,
   type Priority,
   selectCandidates,
@@ -15,13 +16,10 @@ import type {
   AlertWindow,
   StoredAlert,
 } from './alertTypes';
-import {
-  isRepeatOf,
-  listAcceptedKinds,
-  listEligibleWindows,
-} from './eligibility';
+import { listAcceptedKinds, listEligibleWindows } from './eligibility';
 import { getFireTime } from './fireTime';
 import { isQuietTime } from './quietHours';
+import { isRepeatOf } from './repeats';
 
 export const OFFER_HORIZON_MS = 36 * HOUR_MS;
 /** An alert keeps its time while its window moves by no more than this. */
@@ -57,20 +55,27 @@ function listTimedWindows(
   });
 }
 
-function isStillQualified(
+/** Returns true when `alert` still qualifies at its time, and the caps allow it beside `schedule`. */
+function canKeepAlert(
   alert: StoredAlert,
   windows: TimedWindow[],
+  schedule: Alert[],
   context: AlertContext,
 ): boolean {
   const { now, prefs, timeZoneRules } = context;
   const window = windows.find(({ id }) => id === alert.windowId);
+  if (!window) {
+    return false;
+  }
   const displayTime = Math.max(now, alert.fireAt);
+  const driftMs =
+    getAlertTime(window, alert.kind, schedule, context) - displayTime;
   return (
-    window !== undefined &&
     isAlertDevice(prefs, alert.pushToken) &&
     listAcceptedKinds(window, context).includes(alert.kind) &&
-    Math.abs(window.fireAt - displayTime) <= MAX_FIRE_TIME_DRIFT_MS &&
-    !isQuietTime(toLocalDateTime(displayTime, timeZoneRules), prefs)
+    Math.abs(driftMs) <= MAX_FIRE_TIME_DRIFT_MS &&
+    !isQuietTime(toLocalDateTime(displayTime, timeZoneRules), prefs) &&
+    canAddAlert(alert, schedule)
   );
 }
 
@@ -98,15 +103,9 @@ export function planAlerts(
   context: AlertContext,
 ): AlertPlan {
   const { now } = context;
-  const allWindows = listTimedWindows(windows, context);
-  const offerableWindows = allWindows.filter(
-    ({ fireAt }) => fireAt <= now + OFFER_HORIZON_MS,
-  );
+  const timedWindows = listTimedWindows(windows, context);
   const revocableAlerts = storedAlerts.filter(
     (alert) => isPending(alert, now) && !alert.isRevoked,
-  );
-  const qualifiedAlerts = revocableAlerts.filter((alert) =>
-    isStillQualified(alert, allWindows, context),
   );
 
   // The alerts that the user will have had once every revocation is confirmed.
@@ -115,20 +114,16 @@ export function planAlerts(
   );
   const candidates: AlertCandidate[] = [];
   for (const priorities of PRIORITY_TIERS) {
-    for (const alert of qualifiedAlerts) {
+    for (const alert of revocableAlerts) {
       if (
         priorities.includes(getPriority(alert)) &&
-        canAddAlert(alert, schedule)
+        canKeepAlert(alert, timedWindows, schedule, context)
       ) {
         schedule.push(alert);
       }
     }
-    // A rare event reserves its time in the schedule before it can be offered.
-    const tierWindows = priorities.includes('windowApproaching')
-      ? offerableWindows
-      : allWindows;
     const tierCandidates = selectCandidates(
-      tierWindows,
+      timedWindows,
       priorities,
       schedule,
       context,
@@ -142,7 +137,8 @@ export function planAlerts(
       .filter((alert) => !schedule.includes(alert))
       .map(({ id }) => id),
     newAlerts: selectUnblockedCandidates(
-      candidates.filter(({ window }) => offerableWindows.includes(window)),
+      // A later candidate only reserves its share of the caps.
+      candidates.filter(({ fireAt }) => fireAt <= now + OFFER_HORIZON_MS),
       storedAlerts,
     ),
   };

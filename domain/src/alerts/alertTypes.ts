@@ -31,6 +31,7 @@ export interface Alert {
   windowId: string;
   observingDay: number;
   seasonKey: string | null;
+  score: number;
   kind: AlertKind;
   fireAt: number;
 }

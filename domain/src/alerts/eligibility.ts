@@ -1,6 +1,6 @@
 import { MIN_SCORE_BY_VERDICT } from '../forecast/score';
 import type { AlertKind } from './alertPrefs';
-import type { Alert, AlertContext, AlertWindow } from './alertTypes';
+import type { AlertContext, AlertWindow } from './alertTypes';
 import { getOccurrenceDayCount } from './rareOccurrence';
 
 /** An entry inherits the followers of the entries that it replaces. */
@@ -37,11 +37,22 @@ export function listEligibleWindows(
   );
 }
 
-/** Returns the kinds of alert that the user accepts for `window`, the most specific first. */
+function listFollowerKinds({ seasonKey, evidence }: AlertWindow): AlertKind[] {
+  if (seasonKey === null) {
+    return ['windowApproaching'];
+  }
+  // A shower's first good night is usually its peak, which must not get the lowest priority.
+  return evidence.kind === 'meteorShower'
+    ? ['windowApproaching', 'seasonOpening']
+    : ['seasonOpening', 'windowApproaching'];
+}
+
+/** Returns the kinds of alert that the user accepts for `window`, in order of preference. */
 export function listAcceptedKinds(
-  { phenomenon, evidence, seasonKey }: AlertWindow,
+  window: AlertWindow,
   { prefs, followedIds }: AlertContext,
 ): AlertKind[] {
+  const { phenomenon, evidence } = window;
   const kinds: AlertKind[] = [];
   if (
     phenomenon.rarity !== 'annual' &&
@@ -50,36 +61,7 @@ export function listAcceptedKinds(
     kinds.push('rareNearby');
   }
   if (isFollowed(phenomenon, followedIds)) {
-    if (seasonKey !== null) {
-      kinds.push('seasonOpening');
-    }
-    kinds.push('windowApproaching');
+    kinds.push(...listFollowerKinds(window));
   }
   return kinds.filter((kind) => prefs.kinds.includes(kind));
-}
-
-/** Returns true when `alert` already covers the observing day, season or occurrence of `window`. */
-export function isRepeatOf(
-  alert: Alert,
-  window: AlertWindow,
-  kind: AlertKind,
-): boolean {
-  if (alert.phenomenonId !== window.phenomenon.id) {
-    return false;
-  }
-  const dayCount = Math.abs(alert.observingDay - window.observingDay);
-  if (dayCount === 0) {
-    return true;
-  }
-  switch (kind) {
-    case 'rareNearby':
-      return (
-        alert.kind === kind &&
-        dayCount < (getOccurrenceDayCount(window.evidence) ?? 0)
-      );
-    case 'seasonOpening':
-      return alert.kind === kind && alert.seasonKey === window.seasonKey;
-    case 'windowApproaching':
-      return false;
-  }
 }

@@ -1,77 +1,16 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { planAlerts } from '@earthshine/domain/alerts/alertPlan';
-import { DEFAULT_ALERT_PREFS } from '@earthshine/domain/alerts/alertPrefs';
 import { HOUR_MS } from '@earthshine/domain/time/durations';
-
-const ECLIPSE = {
-  phenomenon: { id: 'eclipse', rarity: 'decade' },
-  evidence: { kind: 'eclipse' },
-};
-const CONJUNCTION = {
-  phenomenon: { id: 'conjunction', rarity: 'multiyear' },
-  evidence: { kind: 'conjunction' },
-};
-const OPENING = {
-  phenomenon: { id: 'cranes', rarity: 'annual' },
-  seasonKey: '1969-11',
-};
-
-/** By default a followed annual sight, `startHour` hours from now. */
-function createWindow(startHour, fields = {}) {
-  const { phenomenon = { id: 'whales', rarity: 'annual' } } = fields;
-  const observingDay = Math.floor(startHour / 24);
-  return {
-    id: `${phenomenon.id}:${observingDay}`,
-    phenomenon,
-    observingDay,
-    start: startHour * HOUR_MS,
-    end: (startHour + 2) * HOUR_MS,
-    seasonKey: null,
-    distanceKm: 10,
-    score: 80,
-    evidence: { kind: 'seasonal', cycleYear: null },
-    ...fields,
-  };
-}
-
-function createAlert(window, kind = 'windowApproaching', fields = {}) {
-  return {
-    id: window.id,
-    pushToken: 'phone',
-    phenomenonId: window.phenomenon.id,
-    rarity: window.phenomenon.rarity,
-    windowId: window.id,
-    observingDay: window.observingDay,
-    seasonKey: window.seasonKey,
-    kind,
-    fireAt: window.start - 2 * HOUR_MS,
-    state: 'scheduled',
-    isRevoked: false,
-    ...fields,
-  };
-}
-
-/** Plans at midnight UTC. */
-function createPlan(windows, alerts = [], prefs = {}) {
-  return planAlerts(windows, alerts, {
-    now: 0,
-    prefs: {
-      ...DEFAULT_ALERT_PREFS,
-      enabled: true,
-      pushToken: 'phone',
-      ...prefs,
-    },
-    followedIds: ['whales', 'cranes'],
-    timeZoneRules: { utcOffsets: [{ startsAt: 0, offsetMinutes: 0 }] },
-  });
-}
-
-function listNewAlerts(windows, alerts, prefs) {
-  return createPlan(windows, alerts, prefs).newAlerts.map(
-    ({ windowId, kind }) => `${kind} ${windowId}`,
-  );
-}
+import {
+  CONJUNCTION,
+  createAlert,
+  createPlan,
+  createWindow,
+  ECLIPSE,
+  listNewAlerts,
+  OPENING,
+  SHOWER,
+} from '../../support/domain/alertFixtures';
 
 describe('eligibility', () => {
   for (const [name, fields] of [
@@ -123,40 +62,8 @@ describe('eligibility', () => {
   });
 });
 
-describe('repeats', () => {
-  it('announces a season on its first day, and then its windows', () => {
-    const windows = [
-      createWindow(12, OPENING),
-      createWindow(36, { ...OPENING, score: 95 }),
-    ];
-
-    assert.deepEqual(listNewAlerts(windows), [
-      'seasonOpening cranes:0',
-      'windowApproaching cranes:1',
-    ]);
-  });
-
-  it('announces a season once', () => {
-    const alert = createAlert(createWindow(-900, OPENING), 'seasonOpening');
-
-    assert.deepEqual(
-      listNewAlerts([createWindow(12, OPENING)], [alert], {
-        kinds: ['seasonOpening'],
-      }),
-      [],
-    );
-  });
-
-  it('announces a rare occurrence once', () => {
-    const alert = createAlert(createWindow(-60, CONJUNCTION), 'rareNearby');
-
-    assert.deepEqual(
-      listNewAlerts([createWindow(12, CONJUNCTION)], [alert]),
-      [],
-    );
-  });
-
-  it('keeps an alert whose window moves by 10 minutes', () => {
+describe('a stored alert', () => {
+  it('is kept when its window moves by 10 minutes', () => {
     const plan = createPlan(
       [createWindow(12 + 1 / 6)],
       [createAlert(createWindow(12))],
@@ -165,7 +72,7 @@ describe('repeats', () => {
     assert.deepEqual(plan, { revokedIds: [], newAlerts: [] });
   });
 
-  it('revokes an alert whose window moves by 3 h', () => {
+  it('is revoked when its window moves by 3 h', () => {
     const plan = createPlan(
       [createWindow(15)],
       [createAlert(createWindow(12))],
@@ -201,8 +108,40 @@ describe('priority', () => {
     assert.deepEqual(listNewAlerts(windows), ['windowApproaching other-site']);
   });
 
+  it("ranks a shower's first good night as a followed window", () => {
+    const windows = [
+      createWindow(12),
+      createWindow(20, { ...SHOWER, seasonKey: '1970-01', score: 95 }),
+    ];
+
+    assert.deepEqual(listNewAlerts(windows), ['windowApproaching perseids:0']);
+  });
+
+  it('prefers tonight to a slightly better night of the same entry', () => {
+    const windows = [
+      createWindow(20, SHOWER),
+      createWindow(43, { ...SHOWER, score: 89 }),
+    ];
+
+    assert.deepEqual(listNewAlerts(windows), ['windowApproaching perseids:0']);
+  });
+
+  it("reserves the week's last alert for a better followed window", () => {
+    const alerts = [-36, -12].map((hour) =>
+      createAlert(createWindow(hour, SHOWER)),
+    );
+    const windows = [
+      createWindow(12),
+      createWindow(68, { ...SHOWER, score: 95 }),
+    ];
+
+    assert.deepEqual(listNewAlerts(windows, alerts), []);
+  });
+
   it("reserves the week's last alert for a dated rare event", () => {
-    const alerts = [-36, -12].map((hour) => createAlert(createWindow(hour)));
+    const alerts = [-36, -12].map((hour) =>
+      createAlert(createWindow(hour, SHOWER)),
+    );
 
     assert.equal(listNewAlerts([createWindow(12)], alerts).length, 1);
     assert.deepEqual(
@@ -228,5 +167,44 @@ describe('priority', () => {
     });
 
     assert.deepEqual(listNewAlerts([createWindow(20, ECLIPSE)], [alert]), []);
+  });
+});
+
+describe('a rare event within 24 h of an alert', () => {
+  // The daily cap expires at 15:00.
+  const pastAlert = createAlert(createWindow(-7));
+  const longWindow = createWindow(12, { ...ECLIPSE, end: 16 * HOUR_MS });
+
+  it('alerts when the cap expires', () => {
+    const { newAlerts } = createPlan([longWindow], [pastAlert]);
+
+    assert.deepEqual(
+      newAlerts.map(({ fireAt }) => fireAt),
+      [15 * HOUR_MS],
+    );
+  });
+
+  it('keeps its delayed time at the next sync', () => {
+    const alert = createAlert(longWindow, 'rareNearby', {
+      fireAt: 15 * HOUR_MS,
+    });
+
+    assert.deepEqual(createPlan([longWindow], [pastAlert, alert]), {
+      revokedIds: [],
+      newAlerts: [],
+    });
+  });
+
+  it('is dropped when under 30 minutes would remain', () => {
+    const window = { ...longWindow, end: 15.4 * HOUR_MS };
+
+    assert.deepEqual(listNewAlerts([window], [pastAlert]), []);
+  });
+
+  it('is not delayed into quiet hours', () => {
+    assert.deepEqual(
+      listNewAlerts([longWindow], [pastAlert], { quietStart: '15:00' }),
+      [],
+    );
   });
 });
