@@ -1,5 +1,5 @@
 import type { InboxItem } from '@earthshine/domain/alerts/alertApi';
-import type { PhenomenonSummary } from '@earthshine/domain/catalog/catalogApi';
+import type { FollowedPhenomenon } from '@earthshine/domain/alerts/bestVerdict';
 import { makeAutoObservable, runInAction } from 'mobx';
 import { z } from 'zod';
 import { saveAlertOpened, saveAlertPrefs, saveFollow } from '../api/alerts';
@@ -100,8 +100,9 @@ export class AlertOutbox {
       );
     }
     if (changes.follows.length > 0) {
-      await this.updateQuery<PhenomenonSummary[]>('follows', (phenomena = []) =>
-        applyFollowChanges(phenomena, changes),
+      await this.updateQuery<FollowedPhenomenon[]>(
+        'follows',
+        (phenomena = []) => applyFollowChanges(phenomena, changes),
       );
     }
   }

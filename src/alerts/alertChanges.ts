@@ -1,10 +1,8 @@
 import type { InboxItem } from '@earthshine/domain/alerts/alertApi';
 import { alertPrefsChangesSchema } from '@earthshine/domain/alerts/alertPrefs';
+import type { FollowedPhenomenon } from '@earthshine/domain/alerts/bestVerdict';
 import { isQuietTime } from '@earthshine/domain/alerts/quietHours';
-import {
-  type PhenomenonSummary,
-  phenomenonSummarySchema,
-} from '@earthshine/domain/catalog/catalogApi';
+import { phenomenonSummarySchema } from '@earthshine/domain/catalog/catalogApi';
 import { toOffsetDateTime } from '@earthshine/domain/time/timeZone';
 import { z } from 'zod';
 import type { ScheduledAlert } from '../services/alertServices';
@@ -52,9 +50,9 @@ export function mergeChanges(
 
 /** Returns the followed phenomena by name. */
 export function applyFollowChanges(
-  phenomena: PhenomenonSummary[],
+  phenomena: FollowedPhenomenon[],
   changes: AlertChanges,
-): PhenomenonSummary[] {
+): FollowedPhenomenon[] {
   return [
     ...phenomena.filter(({ id }) => !hasFollowChange(changes, id)),
     ...changes.follows

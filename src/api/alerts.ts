@@ -11,7 +11,7 @@ import {
   type AlertPrefs,
   alertPrefsSchema,
 } from '@earthshine/domain/alerts/alertPrefs';
-import type { PhenomenonSummary } from '@earthshine/domain/catalog/catalogApi';
+import type { FollowedPhenomenon } from '@earthshine/domain/alerts/bestVerdict';
 import { type ApiClient, hasErrorCode } from './client';
 
 export async function fetchAlertPrefs(
@@ -31,11 +31,14 @@ export async function saveAlertPrefs(
 
 export async function fetchFollows(
   authenticatedApi: ApiClient,
-): Promise<PhenomenonSummary[]> {
+): Promise<FollowedPhenomenon[]> {
   const response = await authenticatedApi.get('/follows');
   return followListSchema
     .parse(response.data)
-    .items.map(({ phenomenon }) => phenomenon);
+    .items.map(({ phenomenon, bestVerdict }) => ({
+      ...phenomenon,
+      bestVerdict,
+    }));
 }
 
 /** Ignores an entry that has left the catalog, which no retry could save. */

@@ -3,7 +3,7 @@ import {
   type AlertPrefs,
   DEFAULT_ALERT_PREFS,
 } from '@earthshine/domain/alerts/alertPrefs';
-import type { PhenomenonSummary } from '@earthshine/domain/catalog/catalogApi';
+import type { FollowedPhenomenon } from '@earthshine/domain/alerts/bestVerdict';
 import {
   useMutation,
   type UseMutationResult,
@@ -60,7 +60,7 @@ export function useAlertPrefs(): AlertQuery<AlertPrefs> {
 }
 
 /** Call it in an `observer`. */
-export function useFollows(): AlertQuery<PhenomenonSummary[]> {
+export function useFollows(): AlertQuery<FollowedPhenomenon[]> {
   return useAlertQuery('follows', fetchFollows, [], applyFollowChanges);
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { phenomenonSummarySchema } from '../catalog/catalogApi';
+import { verdictSchema } from '../forecast/score';
 import { timeFormatSchema, unitsSchema } from '../format/formatOptions';
 import { coordinatesSchema } from '../geo/coordinates';
 import { isoTimeSchema } from '../time/isoTime';
@@ -80,6 +81,7 @@ export const followListSchema = z.object({
       phenomenonId: z.string(),
       createdAt: isoTimeSchema,
       phenomenon: phenomenonSummarySchema,
+      bestVerdict: verdictSchema,
     }),
   ),
 });

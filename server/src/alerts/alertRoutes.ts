@@ -4,6 +4,7 @@ import {
   syncRequestSchema,
 } from '@earthshine/domain/alerts/alertApi';
 import { alertPrefsChangesSchema } from '@earthshine/domain/alerts/alertPrefs';
+import { getBestVerdict } from '@earthshine/domain/alerts/bestVerdict';
 import {
   type PhenomenonSummary,
   phenomenonSummarySchema,
@@ -66,7 +67,13 @@ export function createAlertRouter(dependencies: AppDependencies): Router {
   router.get('/follows', async (request, response) => {
     const { userId } = await requireSession(dependencies, request);
     const follows = await selectFollows(pool, userId);
-    response.json({ items: addPhenomena(catalog, follows) });
+    const items = addPhenomena(catalog, follows).map((follow) => ({
+      ...follow,
+      bestVerdict: getBestVerdict(
+        requirePhenomenon(catalog, follow.phenomenonId),
+      ),
+    }));
+    response.json({ items });
   });
 
   router.put('/follows/:phenomenonId', async (request, response) => {

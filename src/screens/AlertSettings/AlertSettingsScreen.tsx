@@ -48,7 +48,7 @@ export const AlertSettingsScreen = observer(
               <KindsCard prefs={prefs} />
               <LimitsCard prefs={prefs} />
               <SectionLabel>Following</SectionLabel>
-              <FollowingCard />
+              <FollowingCard prefs={prefs} />
               {status === 'on' && <LastCheckNote />}
             </>
           )}

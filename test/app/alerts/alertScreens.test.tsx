@@ -4,7 +4,9 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { saveFollow } from '../../../src/api/alerts';
 import { FakePushGateway } from '../../fakes/FakePushGateway';
+import { loadHeadlessRuntime } from '../../support/app/accountActions';
 import {
   advanceTime,
   createFollowingPhone,
@@ -164,6 +166,18 @@ describe('Alerts settings', () => {
     await launchAlertSettings(await createAlertedPhone());
 
     expect(await screen.findByText(/^Last checked 19:00/)).toBeVisible();
+  });
+
+  it('marks a follow that never reaches the minimum verdict', async () => {
+    const phone = await createFollowingPhone();
+    const { authenticatedApi } = await loadHeadlessRuntime(phone);
+    await saveFollow(authenticatedApi, 'jupiter', true);
+
+    await launchAlertSettings(phone);
+
+    expect(screen.getByRole('button', { name: /No alerts/ })).toHaveTextContent(
+      /Jupiter/,
+    );
   });
 
   it('saves the minimum verdict', async () => {

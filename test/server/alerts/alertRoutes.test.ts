@@ -248,6 +248,17 @@ describe('sign-in', () => {
   });
 });
 
+it('lists the best verdict that each follow can reach', async () => {
+  const user = await createFollower(fixture, ['aurora-borealis', 'jupiter']);
+
+  const { items } = await fetchBody(user, '/follows');
+
+  assert.deepEqual(
+    items.map(({ bestVerdict }) => bestVerdict),
+    ['worth', 'possible'],
+  );
+});
+
 it('exports alerts', async () => {
   const user = await createFollower(fixture);
   const [{ id }] = await scheduleOffers(fixture, user);

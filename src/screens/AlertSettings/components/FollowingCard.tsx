@@ -1,3 +1,6 @@
+import type { AlertPrefs } from '@earthshine/domain/alerts/alertPrefs';
+import { canReachVerdict } from '@earthshine/domain/alerts/bestVerdict';
+import { VERDICT_LABELS } from '@earthshine/domain/forecast/score';
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -13,55 +16,63 @@ import { useFollows } from '../../../queries/alertQueries';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { SPACING } from '../../../theme/metrics';
 
-export const FollowingCard = observer((): ReactNode => {
-  const navigation = useNavigation();
-  const { alerts } = useRuntime();
-  const { data: phenomena, error, refetch } = useFollows();
+export const FollowingCard = observer(
+  ({ prefs: { minVerdict } }: { prefs: AlertPrefs }): ReactNode => {
+    const navigation = useNavigation();
+    const { alerts } = useRuntime();
+    const { data: phenomena, error, refetch } = useFollows();
 
-  if (!phenomena) {
-    return error ? (
-      <Banner
-        icon="cloud-offline-outline"
-        message="Couldn't load what you follow."
-        action={{ label: 'Try again', onPress: refetch }}
-      />
-    ) : (
-      <Skeleton cardHeights={[70]} />
+    if (!phenomena) {
+      return error ? (
+        <Banner
+          icon="cloud-offline-outline"
+          message="Couldn't load what you follow."
+          action={{ label: 'Try again', onPress: refetch }}
+        />
+      ) : (
+        <Skeleton cardHeights={[70]} />
+      );
+    }
+    return (
+      <Card>
+        {phenomena.length === 0 && (
+          <Text color="textMuted">
+            Nothing yet. Open anything on Today or Explore, and tap Follow.
+          </Text>
+        )}
+        {phenomena.map((phenomenon) => (
+          <View key={phenomenon.id} style={styles.row}>
+            <Touchable
+              style={styles.link}
+              onPress={() =>
+                navigation.navigate('Phenomenon', {
+                  phenomenonId: phenomenon.id,
+                })
+              }
+            >
+              <TypeIcon type={phenomenon.type} family={phenomenon.family} />
+              <View style={styles.name}>
+                <Text variant="heading">{phenomenon.name}</Text>
+                {!canReachVerdict(phenomenon, minVerdict) && (
+                  <Text variant="caption" color="textMuted">
+                    {`No alerts: it never rates “${VERDICT_LABELS[minVerdict]}”`}
+                  </Text>
+                )}
+              </View>
+            </Touchable>
+            <Button
+              variant="link"
+              label="Unfollow"
+              accessibilityLabel={`Unfollow ${phenomenon.name}`}
+              style={styles.unfollow}
+              onPress={() => alerts.setFollowed(phenomenon, false)}
+            />
+          </View>
+        ))}
+      </Card>
     );
-  }
-  return (
-    <Card>
-      {phenomena.length === 0 && (
-        <Text color="textMuted">
-          Nothing yet. Open anything on Today or Explore, and tap Follow.
-        </Text>
-      )}
-      {phenomena.map((phenomenon) => (
-        <View key={phenomenon.id} style={styles.row}>
-          <Touchable
-            aria-label={phenomenon.name}
-            style={styles.link}
-            onPress={() =>
-              navigation.navigate('Phenomenon', { phenomenonId: phenomenon.id })
-            }
-          >
-            <TypeIcon type={phenomenon.type} family={phenomenon.family} />
-            <Text variant="heading" style={styles.name}>
-              {phenomenon.name}
-            </Text>
-          </Touchable>
-          <Button
-            variant="link"
-            label="Unfollow"
-            accessibilityLabel={`Unfollow ${phenomenon.name}`}
-            style={styles.unfollow}
-            onPress={() => alerts.setFollowed(phenomenon, false)}
-          />
-        </View>
-      ))}
-    </Card>
-  );
-});
+  },
+);
 
 const styles = StyleSheet.create({
   row: {
