@@ -35,6 +35,7 @@ export function relocateForecast(
   return {
     ...forecast,
     ...location,
+    place: { ...place, name: namedSite.name },
     item: item && { ...item, ...location, observer: null },
   };
 }
