@@ -40,11 +40,14 @@ function createKpJob(
     name: 'importKp',
     schedule: '*/15 * * * *',
     runsAtStartup: true,
-    task: async () => {
+    task: async (_payload, { abortSignal }) => {
       try {
-        logger.info(await importKp(pool, source, clock.getTime()));
+        logger.info(await importKp(pool, source, clock.getTime(), abortSignal));
       } catch (error) {
-        logger.error(`Kp import failed: ${(error as Error).message}`);
+        const reason = abortSignal.aborted
+          ? 'interrupted by shutdown'
+          : (error as Error).message;
+        logger.error(`Kp import failed: ${reason}`);
       }
     },
   };

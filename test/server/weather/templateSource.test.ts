@@ -171,5 +171,8 @@ it('retries a request after a server error', async () => {
 it('reports a response that stalls as a timeout', async () => {
   fixture.files.middleware = (_request, response) => response.write('1:0:');
 
-  await assert.rejects(readText(fixture.files.url, 50), /timeout after 50 ms/);
+  await assert.rejects(
+    readText(fixture.files.url, { timeoutMs: 50 }),
+    /timeout after 50 ms/,
+  );
 });

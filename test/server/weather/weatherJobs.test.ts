@@ -32,7 +32,7 @@ async function runWeatherJobs(sources, onLogEntry = () => {}) {
     logger,
   });
   for (const { task } of jobs) {
-    await task({}, {});
+    await task({}, { abortSignal: new AbortController().signal });
   }
   const listMessages = (levelName) =>
     entries

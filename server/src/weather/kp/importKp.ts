@@ -10,9 +10,10 @@ export async function importKp(
   database: Database,
   location: string,
   now: number,
+  signal?: AbortSignal,
 ): Promise<string> {
   const intervals = await labelErrors(location, async () =>
-    parseKpIntervals(await readText(location)),
+    parseKpIntervals(await readText(location, { signal })),
   );
   await replaceKpIntervals(database, intervals, now);
   const end = intervals.at(-1)!.start + KP_INTERVAL_MS;

@@ -12,9 +12,21 @@ export interface ByteRange {
   length: number;
 }
 
+interface DownloadOptions {
+  /** Of each HTTP request, with its body. */
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
 class HttpStatusError extends Error {
   constructor(readonly status: number) {
     super(`HTTP status ${status}`);
+  }
+}
+
+class RequestTimeoutError extends Error {
+  constructor(timeoutMs: number) {
+    super(`timeout after ${timeoutMs} ms`);
   }
 }
 
@@ -29,7 +41,7 @@ export function isNotFoundError(error: unknown): boolean {
 function isTransientError(error: unknown): boolean {
   return error instanceof HttpStatusError
     ? error.status >= 500
-    : ['TypeError', 'TimeoutError'].includes((error as Error).name);
+    : error instanceof TypeError || error instanceof RequestTimeoutError;
 }
 
 async function readStream(
@@ -50,14 +62,14 @@ async function readStream(
 
 async function requestBytes(
   url: string,
-  timeoutMs: number,
+  signal: AbortSignal,
   range?: ByteRange,
 ): Promise<Buffer> {
   const { status, body } = await fetch(url, {
     headers: range && {
       Range: `bytes=${range.offset}-${range.offset + range.length - 1}`,
     },
-    signal: AbortSignal.timeout(timeoutMs),
+    signal,
   });
   if (body && status === (range ? 206 : 200)) {
     return readStream(body, range?.length ?? MAX_TEXT_BYTES);
@@ -70,15 +82,30 @@ async function requestBytes(
     : new HttpStatusError(status);
 }
 
+async function requestBytesWithTimeout(
+  url: string,
+  { timeoutMs = REQUEST_TIMEOUT_MS, signal }: DownloadOptions,
+  range?: ByteRange,
+): Promise<Buffer> {
+  const timeoutSignal = AbortSignal.timeout(timeoutMs);
+  const signals = signal ? [timeoutSignal, signal] : [timeoutSignal];
+  try {
+    return await requestBytes(url, AbortSignal.any(signals), range);
+  } catch (error) {
+    // This reference also keeps `timeoutSignal` alive: `AbortSignal.any` holds it weakly.
+    throw timeoutSignal.aborted ? new RequestTimeoutError(timeoutMs) : error;
+  }
+}
+
 /** Retries, because a run takes hundreds of requests and one failure would discard it. */
 async function downloadBytes(
   url: string,
-  timeoutMs: number,
+  options: DownloadOptions,
   range?: ByteRange,
 ): Promise<Buffer> {
   for (const delayMs of RETRY_DELAYS_MS) {
     try {
-      return await requestBytes(url, timeoutMs, range);
+      return await requestBytesWithTimeout(url, options, range);
     } catch (error) {
       if (!isTransientError(error)) {
         throw error;
@@ -86,10 +113,7 @@ async function downloadBytes(
       await setTimeout(delayMs);
     }
   }
-  return requestBytes(url, timeoutMs, range).catch((error: Error) => {
-    if (error.name === 'TimeoutError') {
-      throw new Error(`timeout after ${timeoutMs} ms`);
-    }
+  return requestBytesWithTimeout(url, options, range).catch((error: Error) => {
     const cause = error.cause as NodeJS.ErrnoException | undefined;
     throw cause
       ? new Error(`request failed: ${cause.message || cause.code}`)
@@ -106,10 +130,10 @@ export function rejectHtmlPage(text: string): void {
 
 export async function readText(
   location: string,
-  timeoutMs = REQUEST_TIMEOUT_MS,
+  options: DownloadOptions = {},
 ): Promise<string> {
   const bytes = isUrl(location)
-    ? await downloadBytes(location, timeoutMs)
+    ? await downloadBytes(location, options)
     : await readStream(createReadStream(location), MAX_TEXT_BYTES);
   const text = new TextDecoder().decode(bytes);
   rejectHtmlPage(text);
@@ -120,7 +144,7 @@ export async function readText(
 export function readRange(location: string, range: ByteRange): Promise<Buffer> {
   const { offset, length } = range;
   return isUrl(location)
-    ? downloadBytes(location, REQUEST_TIMEOUT_MS, range)
+    ? downloadBytes(location, {}, range)
     : readStream(
         createReadStream(location, { start: offset, end: offset + length - 1 }),
         length,
