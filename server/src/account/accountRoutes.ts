@@ -15,7 +15,7 @@ const EXPORT_LIMIT: RateLimit = {
 };
 
 export function createAccountRouter(dependencies: AppDependencies): Router {
-  const { pool } = dependencies;
+  const { pool, logger } = dependencies;
   const router = Router();
 
   router.get('/account', async (request, response) => {
@@ -32,6 +32,13 @@ export function createAccountRouter(dependencies: AppDependencies): Router {
       await handler.exportData(archive, userId);
     }
     await archive.writeTo(response.attachment('earthshine-export.zip'));
+    const missingCount = archive.missingPaths.length;
+    if (missingCount > 0) {
+      logger.error(
+        { missingCount },
+        'PHOTO_DIRECTORY lacks files of an export',
+      );
+    }
   });
 
   router.delete('/account', async (request, response) => {

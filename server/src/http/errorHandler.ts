@@ -10,7 +10,8 @@ import { ApiError } from './ApiError';
 /** The errors of Express and its body parser. Their messages can quote the request. */
 const clientErrorSchema = z.object({ status: z.int().min(400).max(499) });
 
-function toApiError(error: unknown, logger: Logger): ApiError {
+/** Logs an error that is not the client's fault. */
+export function toApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
@@ -55,7 +56,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       return;
     }
     const body: ErrorResponse = { error: { code, message } };
-    // `json` alone would keep a type that the route had set.
+    // `json` alone would keep the type and file name that the route had set.
+    response.removeHeader('Content-Disposition');
     response.status(status).set(headers).type('json').json(body);
   };
 }

@@ -13,7 +13,6 @@ import {
   type RecordKey,
   selectRecord,
 } from '../sync/recordQueries';
-import type { JpegImage } from './normalizeJpeg';
 import {
   insertPhoto,
   selectEntryPhotos,
@@ -21,12 +20,7 @@ import {
   selectRemovedPhotoIds,
   selectUsedByteCount,
 } from './photoQueries';
-
-interface Upload {
-  photoId: string;
-  entryId: string;
-  image: JpegImage;
-}
+import type { Upload } from './receiveUpload';
 
 async function checkEntryAcceptsPhoto(
   database: Database,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, utimes, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, it } from 'node:test';
@@ -10,6 +11,7 @@ import { startDevServer } from '../../../dev/server/devServer';
 import { deleteUser } from '../../../server/src/account/deleteUser';
 import { createPool, runTransaction } from '../../../server/src/database/pool';
 import { deleteOrphanFiles } from '../../../server/src/photos/photoJobs';
+import { PhotoStorageError } from '../../../server/src/photos/photoStorage';
 import { signIn } from '../../support/server/accountActions';
 import {
   addEntry,
@@ -20,8 +22,9 @@ import {
   waitForFileDeletion,
 } from '../../support/server/journalActions';
 import { createServerFixture } from '../../support/server/serverFixture';
+import { waitUntil } from '../../support/weather/waitUntil';
 
-const fixture = createServerFixture();
+const fixture = createServerFixture({}, { LOG_LEVEL: 'silent' });
 
 function deleteAccount({ headers }) {
   return fixture.api.delete('/account').set(headers).expect(204);
@@ -94,6 +97,82 @@ describe('DELETE /account', () => {
 
     assert.ok(hadFileBeforeStart);
     await waitForFileDeletion(ownFixture, photo);
+  });
+});
+
+describe('the temporary file of an upload', () => {
+  /** Resolves to the file that the next upload gets, with spies on its methods. */
+  async function spyOnTemporaryFile(context) {
+    const { photoStorage } = fixture.server.dependencies;
+    const file = await photoStorage.createTemporaryFile();
+    context.mock.method(file, 'appendBytes');
+    context.mock.method(file, 'close');
+    context.mock.method(photoStorage, 'createTemporaryFile', async () => file);
+    return file;
+  }
+
+  /** Sends the start of a file, and resolves to the open request. */
+  async function startUpload() {
+    const { headers } = await signIn(fixture);
+    const upload = request(`${fixture.server.url}/photos`, {
+      method: 'POST',
+      headers: {
+        ...headers,
+        'Content-Type': 'multipart/form-data; boundary=part',
+      },
+    });
+    // Destroying the request emits an error.
+    upload.on('error', () => {});
+    await new Promise((resolve) =>
+      upload.write(
+        '--part\r\nContent-Disposition: form-data; name="file"; filename="photo.jpg"\r\n\r\nfirst bytes',
+        resolve,
+      ),
+    );
+    return upload;
+  }
+
+  it('has no name in the photo directory', async (context) => {
+    const expectedFiles = await listPhotoFiles(fixture);
+    const file = await spyOnTemporaryFile(context);
+
+    const upload = await startUpload();
+    context.after(() => upload.destroy());
+    await waitUntil(() => file.appendBytes.mock.callCount());
+
+    assert.deepEqual(await listPhotoFiles(fixture), expectedFiles);
+  });
+
+  it('is closed when the client disconnects during the transfer', async (context) => {
+    const file = await spyOnTemporaryFile(context);
+    const upload = await startUpload();
+    await waitUntil(() => file.appendBytes.mock.callCount());
+
+    upload.destroy();
+
+    assert.equal(await waitUntil(() => file.close.mock.callCount()), 1);
+  });
+
+  it('is closed when the client disconnects before the body is read', async (context) => {
+    const file = await spyOnTemporaryFile(context);
+
+    (await startUpload()).destroy();
+
+    assert.equal(await waitUntil(() => file.close.mock.callCount()), 1);
+  });
+
+  it('fails the upload with a 503 when the disk is full', async (context) => {
+    const file = await spyOnTemporaryFile(context);
+    file.appendBytes.mock.mockImplementation(() =>
+      Promise.reject(new PhotoStorageError('write failed with ENOSPC')),
+    );
+
+    await postPhoto(
+      fixture,
+      await signIn(fixture),
+      {},
+      Buffer.alloc(1e6),
+    ).expect(503);
   });
 });
 

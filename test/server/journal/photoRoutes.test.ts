@@ -59,6 +59,27 @@ describe('POST /photos', () => {
     assert.equal((await listPhotoFiles(fixture)).length, fileCount + 1);
   });
 
+  it('converts each of several concurrent uploads from its own bytes', async () => {
+    const expectedWidths = [800, 50, 400, 100, 200];
+
+    const photos = await Promise.all(
+      expectedWidths.map(async (width) =>
+        uploadBytes(await createImage(width).jpeg().toBuffer()),
+      ),
+    );
+
+    assert.deepEqual(
+      photos.map(({ width }) => width),
+      expectedWidths,
+    );
+  });
+
+  it('accepts a progressive image of the size that the app sends', async () => {
+    const image = createImage(2048, 2048).jpeg({ progressive: true });
+
+    assert.equal((await uploadBytes(await image.toBuffer())).width, 2048);
+  });
+
   it('strips metadata', async () => {
     const image = createImage().withExif({ IFD3: { GPSLatitudeRef: 'N' } });
 
@@ -82,6 +103,8 @@ describe('POST /photos', () => {
       (await createImage(400, 300).jpeg().toBuffer()).subarray(0, 500),
     'a JPEG image of 26 megapixels': () =>
       createImage(6500, 4000).jpeg().toBuffer(),
+    'a progressive JPEG image of 6 megapixels': () =>
+      createImage(3000, 2000).jpeg({ progressive: true }).toBuffer(),
   })) {
     it(`refuses ${name}`, async () => {
       const { error } = await uploadBytes(await createBytes());
