@@ -10,6 +10,7 @@ import {
   INVALID_EMAIL_MESSAGE,
 } from '@earthshine/domain/account/codeMessages';
 import express, { type ErrorRequestHandler, Router } from 'express';
+import type { Logger } from 'pino';
 import { z } from 'zod';
 import { deleteUser } from '../account/deleteUser';
 import { consumeEmailCode, sendEmailCode } from '../auth/emailCodes';
@@ -17,6 +18,7 @@ import { lockUserByEmail } from '../auth/userQueries';
 import { runTransaction } from '../database/pool';
 import type { AppDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
+import { toApiError } from '../http/errorHandler';
 import { createSignInLimit } from '../http/rateLimits';
 import {
   renderConfirmationPage,
@@ -24,6 +26,9 @@ import {
   renderResultPage,
 } from './deletionPages';
 import { renderPrivacyPage } from './privacyPage';
+
+const SERVER_ERROR_MESSAGE =
+  'Something went wrong on our side. Try again in a few minutes.';
 
 const confirmationSchema = z.string().refine(isDeletionConfirmed);
 
@@ -42,23 +47,21 @@ function parseField(
 /** Shows a refused form again, with the reason and the address that was typed. */
 function createFormErrorHandler(
   renderForm: (email: string, errorMessage: string) => string,
+  logger: Logger,
 ): ErrorRequestHandler {
-  return (error, request, response, next) => {
-    if (!(error instanceof ApiError)) {
-      next(error);
-      return;
-    }
+  return (error, request, response, _next) => {
+    const { status, code, message, headers } = toApiError(error, logger);
     const email = z.string().catch('').parse(request.body?.email);
-    const message = CODE_ERROR_MESSAGES[error.code] ?? error.message;
+    const defaultMessage = status >= 500 ? SERVER_ERROR_MESSAGE : message;
     response
-      .status(error.status)
-      .set(error.headers)
-      .send(renderForm(email, message));
+      .status(status)
+      .set(headers)
+      .send(renderForm(email, CODE_ERROR_MESSAGES[code] ?? defaultMessage));
   };
 }
 
 export function createPageRouter(dependencies: AppDependencies): Router {
-  const { pool, settings } = dependencies;
+  const { pool, settings, logger } = dependencies;
   const router = Router();
 
   router.get('/privacy', (_request, response) => {
@@ -100,10 +103,18 @@ export function createPageRouter(dependencies: AppDependencies): Router {
     response.send(renderResultPage(email, hadAccount));
   });
 
+  // A browser that restores the tab sends a GET.
+  router.use('/delete-account/confirm', (_request, response) =>
+    response.redirect(303, '/delete-account'),
+  );
+
   router.use(
     '/delete-account/confirm',
-    createFormErrorHandler(renderConfirmationPage),
+    createFormErrorHandler(renderConfirmationPage, logger),
   );
-  router.use('/delete-account', createFormErrorHandler(renderEmailPage));
+  router.use(
+    '/delete-account',
+    createFormErrorHandler(renderEmailPage, logger),
+  );
   return router;
 }
