@@ -19,6 +19,7 @@ import { DevConditions } from './DevConditions';
 import { createDevRouter } from './devRoutes';
 import { DEV_SETTING_DEFAULTS } from './devSettings';
 import { Mailbox } from './Mailbox';
+import { createMemoryTombstones } from './memoryTombstones';
 import { standInWeatherProvider } from './standInWeather';
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -61,6 +62,7 @@ export async function startDevServer(
     photoStorage: conditions.wrapPhotoStorage(
       await createDirectoryStorage(settings.PHOTO_DIRECTORY),
     ),
+    userTombstones: createMemoryTombstones(),
     clock: conditions.clock,
     moonModel: conditions.moonModel,
     ...replacements,

@@ -1,6 +1,7 @@
 import type { MoonModel } from '@earthshine/domain/forecast/SiteConditions';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { UserTombstones } from './account/userTombstones';
 import type { Catalog } from './catalog/catalog';
 import type { Clock } from './clock';
 import type { Mailer } from './mail/mailer';
@@ -21,5 +22,6 @@ export interface AppDependencies extends ForecastDependencies {
   logger: Logger;
   mailer: Mailer;
   photoStorage: PhotoStorage;
+  userTombstones: UserTombstones;
   settings: Settings;
 }

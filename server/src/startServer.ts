@@ -1,6 +1,9 @@
+import path from 'node:path';
 import { computeMoonState } from '@earthshine/domain/forecast/SiteConditions';
 import { SECOND_MS } from '@earthshine/domain/time/durations';
 import type { Logger } from 'pino';
+import { deleteRestoredUsers } from './account/deleteRestoredUsers';
+import { createDirectoryTombstones } from './account/userTombstones';
 import { createApp } from './app';
 import { buildIndexes } from './buildIndexes';
 import { loadCatalog } from './catalog/catalog';
@@ -13,6 +16,7 @@ import { listJobs } from './jobs/listJobs';
 import { runJobs } from './jobs/runJobs';
 import { createSmtpMailer } from './mail/mailer';
 import { claimPhotoDirectory } from './photos/claimPhotoDirectory';
+import { hasAnyPhoto } from './photos/photoQueries';
 import { createDirectoryStorage } from './photos/photoStorage';
 import type { Settings } from './settings';
 import { createImportedWeatherProvider } from './weather/importedWeatherProvider';
@@ -37,18 +41,25 @@ export async function startServer(
   await migrationPool.end();
 
   const pool = createPool(DATABASE_URL, logger, QUERY_TIMEOUT_MS);
-  await claimPhotoDirectory(PHOTO_DIRECTORY, await selectDatabaseId(pool));
+  const idPath = await claimPhotoDirectory(PHOTO_DIRECTORY, {
+    id: await selectDatabaseId(pool),
+    hasPhotos: await hasAnyPhoto(pool),
+  });
   const dependencies: AppDependencies = {
     settings,
     pool,
     logger,
     mailer: createSmtpMailer(settings),
-    photoStorage: await createDirectoryStorage(PHOTO_DIRECTORY),
+    photoStorage: await createDirectoryStorage(PHOTO_DIRECTORY, idPath),
+    userTombstones: await createDirectoryTombstones(
+      path.join(PHOTO_DIRECTORY, 'deleted-users'),
+    ),
     clock: systemClock,
     catalog: loadCatalog(),
     weatherProvider: createImportedWeatherProvider(pool, systemClock),
     moonModel: computeMoonState,
   };
+  await deleteRestoredUsers(dependencies);
   await buildIndexes(dependencies);
 
   const server = await startHttpServer(createApp(dependencies), HOST, PORT);

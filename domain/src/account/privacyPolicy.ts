@@ -34,7 +34,7 @@ export const PRIVACY_SECTIONS: { title: string; paragraphs: string[] }[] = [
     title: 'Export and deletion',
     paragraphs: [
       'Profile & data lets you export or delete everything, on our server and on your phone, with or without an account. Deletion removes your records at once and your photos within a minute. Your other signed-in phones are cleared when they next connect.',
-      'Backups are kept for at most 30 days. To limit abuse, scrambled forms of email and network addresses are kept for up to a day.',
+      'Backups are kept for at most 30 days. After a deletion we keep scrambled forms of your random id and sign-ins, which say nothing about you, so that your phones are cleared and a backup does not bring your account back. To limit abuse, scrambled forms of email and network addresses are kept for up to a day.',
     ],
   },
 ];

@@ -4,6 +4,7 @@ import { computeHmac } from '../auth/computeHmac';
 import { deleteEmailCode } from '../auth/emailCodeQueries';
 import { deleteUserRow } from '../auth/userQueries';
 import type { AppDependencies } from '../dependencies';
+import { enqueueTombstone } from './tombstoneJob';
 import { listUserDataHandlers } from './userDataHandlers';
 
 /** Deletes all data of `user`, whose row `client` has locked. */
@@ -19,4 +20,5 @@ export async function deleteUser(
     await deleteEmailCode(client, computeHmac(dependencies.settings, email));
   }
   await deleteUserRow(client, id);
+  await enqueueTombstone(client, id);
 }

@@ -39,6 +39,18 @@ export async function lockUserByEmail(
   return rows[0];
 }
 
+/** Returns the ids whose SHA-256, in hex, is one of `userIdHashes`. */
+export async function selectUserIdsByHash(
+  database: Database,
+  userIdHashes: string[],
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    "SELECT id FROM users WHERE encode(sha256(id::text::bytea), 'hex') = ANY($1)",
+    [userIdHashes],
+  );
+  return rows.map(({ id }) => id);
+}
+
 export async function selectUserExport(
   database: Database,
   userId: string,

@@ -1,3 +1,4 @@
+import { createTombstoneJob } from '../account/tombstoneJob';
 import { createExpiryJob } from '../auth/expiryJob';
 import type { AppDependencies } from '../dependencies';
 import { listPhotoJobs } from '../photos/photoJobs';
@@ -7,6 +8,7 @@ import type { JobDefinition } from './runJobs';
 export function listJobs(dependencies: AppDependencies): JobDefinition[] {
   return [
     createExpiryJob(dependencies),
+    createTombstoneJob(dependencies),
     ...listPhotoJobs(dependencies),
     ...listWeatherJobs(dependencies),
   ];

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@earthshine/domain/time/durations';
 import type { PoolClient } from 'pg';
 import { z } from 'zod';
 import type { AppDependencies } from '../dependencies';
+import { enqueueJob } from '../jobs/enqueueJob';
 import type { JobDefinition } from '../jobs/runJobs';
 import { selectOrphanKeys } from './photoQueries';
 
@@ -11,16 +12,12 @@ const MIN_ORPHAN_AGE_MS = 10 * MINUTE_MS;
 
 const deletionPayloadSchema = z.object({ keys: z.array(z.uuid()) });
 
-/** The job commits with the transaction of `client`, so a crash cannot separate the files from their rows. */
 export async function enqueueFileDeletion(
   client: PoolClient,
   keys: string[],
 ): Promise<void> {
   if (keys.length > 0) {
-    await client.query('SELECT graphile_worker.add_job($1, $2)', [
-      DELETION_JOB_NAME,
-      { keys },
-    ]);
+    await enqueueJob(client, DELETION_JOB_NAME, { keys });
   }
 }
 

@@ -79,6 +79,11 @@ export function selectOrphanKeys(
   );
 }
 
+export async function hasAnyPhoto(database: Database): Promise<boolean> {
+  const { rowCount } = await database.query('SELECT FROM photos LIMIT 1');
+  return rowCount === 1;
+}
+
 export async function selectUsedByteCount(
   database: Database,
   userId: string,

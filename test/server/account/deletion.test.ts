@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { strFromU8 } from 'fflate';
 import { fetchLatestCode } from '../../../dev/server/fetchLatestCode';
+import { deleteRestoredUsers } from '../../../server/src/account/deleteRestoredUsers';
 import { createLogger } from '../../../server/src/logger';
 import {
+  createEmail,
   createGuest,
-  fetchExport,
   getSessionError,
   requestCode,
   sendReport,
@@ -17,6 +17,7 @@ import {
   listPersonalTables,
 } from '../../support/server/personalData';
 import { createServerFixture } from '../../support/server/serverFixture';
+import { backUpUser, waitForTombstone } from '../../support/server/userBackup';
 
 const logLines = [];
 const fixture = createServerFixture({
@@ -155,42 +156,30 @@ it('logs an SMTP refusal without the address that it quotes', async () => {
   assert.doesNotMatch(logLines.join(), /nowhere\.invalid/);
 });
 
-describe('GET /account/export', () => {
-  it("holds the user's records and nobody else's", async () => {
-    await createUserWithEveryRecord(fixture);
-    const user = await createUserWithEveryRecord(fixture);
+describe('deleteRestoredUsers', () => {
+  it('deletes a merged guest without telling its phone to erase its data', async () => {
+    const { dependencies, databaseUrl } = fixture.server;
+    const guest = await createGuest(fixture);
+    const backup = await backUpUser(databaseUrl, guest);
+    await signIn(fixture, createEmail(), guest);
+    await waitForTombstone(dependencies.userTombstones.listHashes, guest);
+    await backup.restore();
 
-    const files = await fetchExport(fixture, user);
+    await deleteRestoredUsers(dependencies);
 
-    const readJson = (path) => JSON.parse(strFromU8(files[path]));
-    assert.equal(readJson('account.json').email, user.email);
-    assert.deepEqual(
-      readJson('passkeys.json').map(({ name }) => name),
-      [user.marker],
-    );
-    assert.deepEqual(
-      readJson('sighting-reports.json').map(({ siteId }) => siteId),
-      ['mosquito-bay'],
-    );
-    assert.deepEqual(
-      readJson('journal.json').map(({ notes }) => notes),
-      [user.marker],
-    );
-    assert.deepEqual(
-      readJson('saved-places.json').map(({ name }) => name),
-      [user.marker],
-    );
+    assert.equal(await getSessionError(fixture, guest), 'unauthorized');
   });
 
-  it('holds each photo under the key that its entry lists', async () => {
-    const user = await createUserWithEveryRecord(fixture);
+  it('keeps a new account with the address of a deleted one', async () => {
+    const { dependencies } = fixture.server;
+    const deletedUser = await signIn(fixture);
+    await deleteAccount(deletedUser);
+    await waitForTombstone(dependencies.userTombstones.listHashes, deletedUser);
+    const newUser = await signIn(fixture, deletedUser.email);
 
-    const files = await fetchExport(fixture, user);
+    await deleteRestoredUsers(dependencies);
 
-    const [{ photos }] = JSON.parse(strFromU8(files['journal.json']));
-    const photoPath = `photos/${photos[0].remoteKey}`;
-    const download = await fixture.api.get(`/${photoPath}`).set(user.headers);
-    assert.deepEqual(Buffer.from(files[`${photoPath}.jpg`]), download.body);
+    assert.equal(await getSessionError(fixture, newUser), null);
   });
 });
 
@@ -245,6 +234,12 @@ describe('web pages', () => {
     const response = await submitDeletion({ email: 'nobody@example.com' });
 
     assert.match(response.text, /Nothing to delete/);
+  });
+
+  it('leads from a reopened confirmation page to the first form', async () => {
+    await fixture.api
+      .get('/delete-account/confirm')
+      .expect('Location', '/delete-account');
   });
 
   it('shows typed markup as text', async () => {

@@ -210,6 +210,14 @@ describe('sessions', () => {
     assert.equal(await getSessionError(fixture, second), null);
   });
 
+  it('revokes the token with which a user signs in again', async () => {
+    const user = await signIn(fixture);
+
+    await signIn(fixture, user.email, user);
+
+    assert.equal(await getSessionError(fixture, user), 'unauthorized');
+  });
+
   it('expires a token 90 days after its last use', async () => {
     const idle = await createGuest(fixture);
     const active = await createGuest(fixture);

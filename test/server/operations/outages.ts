@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { rename, rm, writeFile } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import { describe, it } from 'node:test';
 import { SoftwareAuthenticator } from '../../fakes/SoftwareAuthenticator';
 import {
@@ -70,6 +70,18 @@ export function describeDatabaseOutage({
       );
 
       await server.api.get('/health').expect(200);
+    });
+
+    it('shows the web deletion form again, with a message', async () => {
+      const response = await runDuringOutage(database, () =>
+        server.api
+          .post('/delete-account')
+          .type('form')
+          .send({ email: createEmail() })
+          .expect(503),
+      );
+
+      assert.match(response.text, /role="alert">Something went wrong/);
     });
 
     it('answers an interrupted transaction with a 503', async () => {
@@ -149,26 +161,25 @@ export function describeSmtpOutage({ server, smtp }) {
   });
 }
 
-export function describePhotoOutage({ deployment, server }) {
-  /** Replaces the directory with a file, which fails for root too, unlike a permission. */
+/** Replaces the photo directory for each outage. A file there fails for root too, unlike a permission. */
+export function describePhotoOutage(
+  { deployment, server },
+  name,
+  createReplacement,
+) {
+  const { photoDirectory } = deployment;
   const photoStorage = {
     async stop() {
-      await rename(
-        deployment.photoDirectory,
-        `${deployment.photoDirectory}.moved`,
-      );
-      await writeFile(deployment.photoDirectory, '');
+      await rename(photoDirectory, `${photoDirectory}.moved`);
+      await createReplacement(photoDirectory);
     },
     async resume() {
-      await rm(deployment.photoDirectory);
-      await rename(
-        `${deployment.photoDirectory}.moved`,
-        deployment.photoDirectory,
-      );
+      await rm(photoDirectory, { recursive: true });
+      await rename(`${photoDirectory}.moved`, photoDirectory);
     },
   };
 
-  describe('an unusable photo directory', () => {
+  describe(`${name} in place of the photo directory`, () => {
     it('refuses an upload with a 503, and accepts its retry afterwards', async () => {
       const user = await server.signIn();
       const entry = await addEntry(server, user);
@@ -180,6 +191,17 @@ export function describePhotoOutage({ deployment, server }) {
 
       assert.equal(describeError(response), '503 storage_failed');
       await postPhoto(server, user, fields).expect(200);
+    });
+
+    it('answers an export with a 503, not without its photos', async () => {
+      const user = await server.signIn();
+      await addEntryWithPhoto(server, user);
+
+      const response = await runDuringOutage(photoStorage, () =>
+        server.api.get('/account/export').set(user.headers),
+      );
+
+      assert.equal(describeError(response), '503 storage_failed');
     });
 
     it('answers a download with a 503, not as a removed photo', async () => {

@@ -1,14 +1,17 @@
 // The suites share their processes and run in order, because each start takes seconds.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
 import { createTemporaryDeployment } from '../../../dev/server/temporaryDeployment';
+import { getSessionError } from '../../support/server/accountActions';
 import {
   addEntryWithPhoto,
   fetchJournal,
   postPhoto,
   waitForFileDeletion,
 } from '../../support/server/journalActions';
+import { backUpUser, waitForTombstone } from '../../support/server/userBackup';
 import { waitUntil } from '../../support/weather/waitUntil';
 import {
   describeDatabaseOutage,
@@ -24,6 +27,7 @@ const database = await startDatabaseProxy(deployment.databaseUrl);
 const smtp = await startSmtpProxy(deployment.smtpUrl);
 const kpSource = await startStalledServer();
 const weatherSource = await startStalledServer();
+const secondKpSource = await startStalledServer();
 let server = await deployment.startServer({
   DATABASE_URL: database.url,
   SMTP_URL: smtp.url,
@@ -31,17 +35,26 @@ let server = await deployment.startServer({
 });
 after(async () => {
   await deployment.remove();
-  for (const service of [database, smtp, kpSource, weatherSource]) {
+  for (const service of [
+    database,
+    smtp,
+    kpSource,
+    secondKpSource,
+    weatherSource,
+  ]) {
     await service.stop();
   }
 });
 
 describeDatabaseOutage({ deployment, server, database, kpSource });
 describeSmtpOutage({ server, smtp });
-describePhotoOutage({ deployment, server });
+describePhotoOutage({ deployment, server }, 'a file', (path) =>
+  writeFile(path, ''),
+);
+describePhotoOutage({ deployment, server }, 'an empty mount point', mkdir);
 
 describe('a restart after SIGKILL during an upload and two account deletions', () => {
-  let uploader, stayingUser, leavingUser, uploadFields;
+  let uploader, stayingUser, leavingUser, restoredUser, uploadFields;
 
   async function createUserWithPhoto() {
     const user = await server.signIn();
@@ -56,7 +69,21 @@ describe('a restart after SIGKILL during an upload and two account deletions', (
     return server.api.delete('/account').set(headers);
   }
 
+  async function createRestoredUser() {
+    const user = await server.signIn();
+    const backup = await backUpUser(deployment.databaseUrl, user);
+    await deleteAccount(user).expect(204);
+    await waitForTombstone(
+      () => readdir(`${deployment.photoDirectory}/deleted-users`),
+      user,
+    );
+    await backup.restore();
+    await server.api.get('/account').set(user.headers).expect(200);
+    return user;
+  }
+
   before(async () => {
+    restoredUser = await createRestoredUser();
     uploader = await createUserWithPhoto();
     stayingUser = await createUserWithPhoto();
     leavingUser = await createUserWithPhoto();
@@ -74,6 +101,7 @@ describe('a restart after SIGKILL during an upload and two account deletions', (
     await lock.release();
     server = await deployment.startServer({
       WEATHER_SOURCE: `${weatherSource.url}/f{forecastHour}`,
+      KP_SOURCE: secondKpSource.url,
     });
   });
 
@@ -95,6 +123,13 @@ describe('a restart after SIGKILL during an upload and two account deletions', (
     await requestPhoto(stayingUser).expect(200);
   });
 
+  it('deletes an account again that was restored from a backup', async () => {
+    assert.equal(
+      await getSessionError(server, restoredUser),
+      'account_deleted',
+    );
+  });
+
   it('completes a retried deletion, files included', async () => {
     await deleteAccount(leavingUser).expect(204);
 
@@ -102,11 +137,12 @@ describe('a restart after SIGKILL during an upload and two account deletions', (
   });
 });
 
-describe('a repeated SIGTERM during a keep-alive request and a weather import', () => {
+describe('a repeated SIGTERM during a keep-alive request and stalled downloads', () => {
   let response, exit;
 
   before(async () => {
     await weatherSource.waitForRequest();
+    await secondKpSource.waitForRequest();
     const lock = await lockTable(deployment.databaseUrl, 'sessions');
     const request = fetch(`${server.url}/auth/guest`, { method: 'POST' });
     await lock.waitForBlockedWrites(1);
@@ -123,9 +159,15 @@ describe('a repeated SIGTERM during a keep-alive request and a weather import', 
     assert.equal(response.status, 200);
   });
 
-  it('interrupts the import', () => {
-    assert.match(server.process.logMessages.join(), /interrupted by shutdown/);
-  });
+  for (const importName of ['Weather', 'Kp']) {
+    it(`interrupts the ${importName} import`, () => {
+      assert.ok(
+        server.process.logMessages.includes(
+          `${importName} import failed: interrupted by shutdown`,
+        ),
+      );
+    });
+  }
 
   it('exits without an error', () => {
     assert.deepEqual(exit, { exitCode: 0, stderr: '' });

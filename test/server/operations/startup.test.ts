@@ -74,18 +74,27 @@ it('names a PHOTO_DIRECTORY that cannot be created', async () => {
   const pathBelowFile = path.join(import.meta.filename, 'photos');
 
   await assert.rejects(
-    claimPhotoDirectory(pathBelowFile, 'first'),
+    claimPhotoDirectory(pathBelowFile, { id: 'first', hasPhotos: false }),
     /Cannot use PHOTO_DIRECTORY: ENOTDIR/,
   );
 });
 
 it('refuses the PHOTO_DIRECTORY of another database', async (context) => {
   const { photoDirectory } = await createStorage(context);
-  await claimPhotoDirectory(photoDirectory, 'first');
+  await claimPhotoDirectory(photoDirectory, { id: 'first', hasPhotos: false });
 
   await assert.rejects(
-    claimPhotoDirectory(photoDirectory, 'second'),
+    claimPhotoDirectory(photoDirectory, { id: 'second', hasPhotos: false }),
     /belongs to another database/,
+  );
+});
+
+it('refuses an empty PHOTO_DIRECTORY when the database lists photos', async (context) => {
+  const { photoDirectory } = await createStorage(context);
+
+  await assert.rejects(
+    claimPhotoDirectory(photoDirectory, { id: 'first', hasPhotos: true }),
+    /Mount or restore the directory/,
   );
 });
 

@@ -24,12 +24,16 @@ export async function requestCode({ api, server }, email) {
   return fetchLatestCode(server.url, email);
 }
 
-/** Signs in with an email code, merging `guest` if one is given. */
-export async function signIn(fixture, email = createEmail(), guest = null) {
+/** Signs in with an email code, sending the token of `previousUser` if one is given. */
+export async function signIn(
+  fixture,
+  email = createEmail(),
+  previousUser = null,
+) {
   const code = await requestCode(fixture, email);
   const response = await fixture.api
     .post('/auth/verify')
-    .set(guest?.headers ?? {})
+    .set(previousUser?.headers ?? {})
     .send({ email, code })
     .expect(200);
   return toTestUser(response.body);
