@@ -10,7 +10,7 @@ import type { LocalSky } from '../LocalSky';
 import { type EquatorialPoint, SKY_CATALOG } from '../skyCatalog';
 import type { SkyShape } from './frameTypes';
 import { NEAR_PLANE_DEPTH, Projection } from './Projection';
-import { formatPolygon } from './svgPath';
+import { formatIntegerPoint, formatPolygon } from './svgPath';
 
 /** In the J2000 frame. */
 interface Ring {
@@ -43,7 +43,10 @@ function formatRing(
   if (getDotProduct(center, forward) < radius + NEAR_PLANE_DEPTH) {
     visibleVertices = clipPolygon(visibleVertices, forward, NEAR_PLANE_DEPTH);
   }
-  return formatPolygon(projection.projectDirections(visibleVertices));
+  return formatPolygon(
+    projection.projectDirections(visibleVertices),
+    formatIntegerPoint,
+  );
 }
 
 /** The band is too diffuse for refraction to show, so the view is rotated into its frame, which costs less than the reverse. */

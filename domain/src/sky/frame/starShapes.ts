@@ -28,18 +28,23 @@ function formatSegment(
   }
   const start = projection.projectDirection(front.start);
   const end = projection.projectDirection(front.end);
-  const bounds = {
-    left: Math.min(start.x, end.x),
-    top: Math.min(start.y, end.y),
-    right: Math.max(start.x, end.x),
-    bottom: Math.max(start.y, end.y),
-  };
-  if (!hasOverlap(bounds, projection.bounds)) {
+  const left = Math.min(start.x, end.x);
+  const top = Math.min(start.y, end.y);
+  const right = Math.max(start.x, end.x);
+  const bottom = Math.max(start.y, end.y);
+  if (!hasOverlap({ left, top, right, bottom }, projection.bounds)) {
     return '';
   }
   let lines: Line[] = [{ start, end }];
-  for (const area of labelAreas) {
-    if (hasOverlap(bounds, area)) {
+  // This runs thousands of times per frame, so it uses no iterator and inlines `hasOverlap`.
+  for (let index = 0; index < labelAreas.length; index += 1) {
+    const area = labelAreas[index];
+    if (
+      top < area.bottom &&
+      area.top < bottom &&
+      left < area.right &&
+      area.left < right
+    ) {
       lines = lines.flatMap((line) => subtractRectangle(line, area));
     }
   }

@@ -5,6 +5,11 @@ function formatPoint({ x, y }: Point): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
+/** Faster than `formatPoint`, for an outline too faint to show steps of 1 pt. */
+export function formatIntegerPoint({ x, y }: Point): string {
+  return `${Math.round(x)} ${Math.round(y)}`;
+}
+
 /** `angleRad` is clockwise from the screen's X axis. */
 export function movePoint(
   { x, y }: Point,
@@ -26,8 +31,11 @@ export function formatLine({ start, end }: Line): string {
   return `M${formatPoint(start)}L${formatPoint(end)}`;
 }
 
-export function formatPolygon(vertices: Point[]): string {
-  return vertices.length < 3 ? '' : `M${vertices.map(formatPoint).join('L')}Z`;
+export function formatPolygon(
+  vertices: Point[],
+  formatVertex: (vertex: Point) => string = formatPoint,
+): string {
+  return vertices.length < 3 ? '' : `M${vertices.map(formatVertex).join('L')}Z`;
 }
 
 export function formatCircle({ x, y }: Point, radius: number): string {
