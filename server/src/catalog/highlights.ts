@@ -90,6 +90,13 @@ async function findRareEvent(
   };
 }
 
+/** A penumbral eclipse is rare, but barely noticeable. */
+function isRareSight({ rarity, signalModel: model }: Phenomenon): boolean {
+  const isPenumbral =
+    model.kind === 'eclipse' && model.eclipseKind === 'penumbral';
+  return rarity !== 'annual' && !isPenumbral;
+}
+
 function getEventTime(event: RareEvent): number {
   return Date.parse(
     'date' in event ? event.date.bestAt : event.eclipse.greatestAt,
@@ -104,9 +111,7 @@ export async function computeHighlights(
   const month = getLocalMonth(now, position?.lon ?? 0);
   const events: (RareEvent | null)[] = [];
   // Sequential, so that each turn of the event loop runs one step of one search.
-  for (const phenomenon of phenomena.filter(
-    ({ rarity }) => rarity !== 'annual',
-  )) {
+  for (const phenomenon of phenomena.filter(isRareSight)) {
     events.push(await findRareEvent(phenomenon, position, now));
   }
   return {

@@ -220,6 +220,16 @@ it('highlights entries whose nearest listed site peaks this month', async () => 
   assert.ok(peakItems.every(({ sites }) => sites[0].peakMonths.includes(1)));
 });
 
+it('does not highlight a penumbral eclipse', async () => {
+  const { rareEvents } = await fetchBody('/catalog/highlights', LONDON);
+
+  assert.ok(
+    rareEvents.every(
+      ({ phenomenon }) => phenomenon.id !== 'penumbral-lunar-eclipse',
+    ),
+  );
+});
+
 it('highlights future rare events in date order', async () => {
   const { rareEvents } = await fetchBody('/catalog/highlights', LONDON);
 
