@@ -64,6 +64,12 @@ export const scenarios: Scenario[] = [
       for (const [name, expectedText, screenName] of [
         ['Total solar eclipse', 'Next anywhere', 'phenomenon-eclipse'],
         ['Severn bore', 'Next dates', 'phenomenon-tides'],
+        ['Cumberland Falls moonbow', 'Next dates', 'phenomenon-moonbow'],
+        [
+          'Blue light of the polar night',
+          'Next dates',
+          'phenomenon-polar-night',
+        ],
         ['Southern Cross', 'Where it can be seen', 'phenomenon-not-visible'],
         ['Jacaranda season', 'Typical cloud', 'phenomenon-out-of-season'],
       ]) {
