@@ -3,15 +3,18 @@ import {
   type CatalogQuery,
   getQueryPosition,
 } from '@earthshine/domain/catalog/searchApi';
+import type { Coordinates } from '@earthshine/domain/geo/coordinates';
 import { listMonthsInRange } from '@earthshine/domain/time/monthRange';
-import { getMonthName, MONTHS } from '@earthshine/domain/time/months';
 import { memoizeFunction } from '@earthshine/domain/utils/memoize';
+import type { CatalogFile } from './catalog';
+import { LocationNames } from './LocationNames';
+import { findNamedMonths } from './namedMonths';
 import {
   applyCriteria,
   type CatalogMatch,
   type SearchCriteria,
 } from './searchCriteria';
-import { moveToFront, rankMatches } from './searchRanking';
+import { computeProminence, rankMatches } from './searchRanking';
 import { listQueryWords, listSearchWords, toSearchTerm } from './searchTerms';
 import {
   findNamedTerritory,
@@ -22,121 +25,209 @@ import {
 import { TextIndex, type TextMatch } from './TextIndex';
 import { listUpcomingEclipses } from './upcomingEclipses';
 
-const MONTH_WORDS = MONTHS.map((month) => getMonthName(month).toLowerCase());
+const FILLER_WORDS =
+  'go holiday safari things time tour tours travel trip vacation visit'.split(
+    ' ',
+  );
 
-const listNameTerms = memoizeFunction(5000, (name: string) =>
-  listSearchWords(name).map(toSearchTerm),
+/** A null or empty field allows anything. */
+interface Filters {
+  position: Coordinates | null;
+  radiusKm: number;
+  /** From south to north. */
+  sites: Site[] | null;
+  months: number[];
+}
+
+interface ParsedText {
+  /** The query's filters, completed by the location and months in its text. */
+  filters: Filters;
+  /** A country or region is matched as text, because its name can mean something else, as in "Victoria Falls". */
+  territoryWords: string[];
+  territorySites: Site[] | null;
+  subjectWords: string[];
+}
+
+const listTerms = memoizeFunction(5000, (text: string) =>
+  listSearchWords(text).map(toSearchTerm),
 );
 
-/** Returns true when each of `terms` begins a term of the entry's name. */
-function isNameMatch({ name }: Phenomenon, terms: string[]): boolean {
+/** Returns true when each of `terms` begins a term of `text`. */
+function containsTerms(text: string, terms: string[]): boolean {
   return terms.every((term) =>
-    listNameTerms(name).some((nameTerm) => nameTerm.startsWith(term)),
+    listTerms(text).some((textTerm) => textTerm.startsWith(term)),
   );
 }
 
-/** Two month names are read as a range. */
-function listNamedMonths(words: string[]): number[] {
-  const namedMonths = words
-    .filter((word) => MONTH_WORDS.includes(word))
-    .map((word) => MONTH_WORDS.indexOf(word) + 1);
-  return namedMonths.length === 2
-    ? listMonthsInRange({ fromMonth: namedMonths[0], toMonth: namedMonths[1] })
-    : namedMonths;
+function omitWords(words: string[], omittedWords: string[]): string[] {
+  return words.filter((word) => !omittedWords.includes(word));
+}
+
+/** A lone word stays, because it can be the beginning of another. */
+function omitFillerWords(words: string[]): string[] {
+  return words.length > 1 ? omitWords(words, FILLER_WORDS) : words;
 }
 
 /** Represents a territory by the median, southernmost and northernmost of its sites. */
-function listViewpoints(sites: Site[]): Site[] {
-  return [Math.floor(sites.length / 2), 0, -1].flatMap(
-    (index) => sites.at(index) ?? [],
+function listViewpoints(
+  position: Coordinates | null,
+  sites: Site[] | null,
+): Coordinates[] | null {
+  if (position) {
+    return [position];
+  }
+  return (
+    sites &&
+    [Math.floor(sites.length / 2), 0, -1].flatMap(
+      (index) => sites.at(index) ?? [],
+    )
   );
+}
+
+/** Without a position, the sky is evaluated from `skySites`. */
+function createCriteria(
+  { position, radiusKm, sites, months }: Filters,
+  skySites: Site[] | null,
+  now: number,
+): SearchCriteria {
+  return {
+    area: position && { ...position, radiusKm },
+    territorySites: sites && new Set(sites),
+    viewpoints: listViewpoints(position, skySites),
+    months,
+    eclipses: listUpcomingEclipses(
+      position ? [position] : (skySites ?? []),
+      months,
+      now,
+    ),
+  };
 }
 
 export class CatalogSearch {
   readonly territories: IndexedTerritory[];
   private readonly textIndex: TextIndex;
+  private readonly locationNames: LocationNames;
+  private readonly prominenceByEntry: Map<Phenomenon, number>;
 
-  constructor(phenomena: Phenomenon[]) {
-    this.territories = groupByTerritory(
-      phenomena.flatMap(({ sites }) => sites),
+  constructor(files: CatalogFile[]) {
+    const topicByEntry = new Map(
+      files.flatMap(({ topic, phenomena }) =>
+        phenomena.map((phenomenon) => [phenomenon, topic]),
+      ),
     );
-    this.textIndex = new TextIndex(phenomena);
+    const phenomena = [...topicByEntry.keys()];
+    const sites = phenomena.flatMap((phenomenon) => phenomenon.sites);
+    this.territories = groupByTerritory(sites);
+    this.textIndex = new TextIndex(phenomena, topicByEntry);
+    this.locationNames = new LocationNames(sites, this.textIndex);
+    this.prominenceByEntry = computeProminence(files);
   }
 
   /**
-   * Returns every match, those whose name matches `q` first. Months and a
-   * territory in `q` act as filters, unless they are part of that name, as
-   * in "elephant march".
+   * Returns every match, best first. Months and a location in `q` act as
+   * filters, unless they are part of an entry's name, as in "elephant march".
    */
   findMatches(query: CatalogQuery, now: number): CatalogMatch[] {
     const { q, type, rarity } = query;
-    const words = listQueryWords(q);
-    const namedTerritory = findNamedTerritory(this.territories, q);
-    const filters = this.getFilterCriteria(query);
-    const months =
-      filters.months.length > 0 ? filters.months : listNamedMonths(words);
-    const positions =
-      filters.territorySites ??
-      filters.viewpoints ??
-      namedTerritory?.sites ??
-      [];
-    const criteria: SearchCriteria = {
-      ...filters,
-      eclipses: listUpcomingEclipses([...positions], months, now),
-    };
-    const impliedCriteria: SearchCriteria = {
-      ...criteria,
-      months,
-      viewpoints:
-        criteria.viewpoints ??
-        (namedTerritory ? listViewpoints(namedTerritory.sites) : null),
-    };
-    const textWords = words.filter((word) => !MONTH_WORDS.includes(word));
-    const terms = words.map(toSearchTerm);
-    const isNamed = ({ phenomenon }: TextMatch): boolean =>
-      isNameMatch(phenomenon, terms);
-    const matches = this.findTextMatches(textWords, namedTerritory?.name ?? '')
+    const queryFilters = this.getFilters(query);
+    const text = this.parseText(q, queryFilters);
+    const queryCriteria = createCriteria(queryFilters, queryFilters.sites, now);
+    const textCriteria = createCriteria(
+      text.filters,
+      text.filters.sites ?? text.territorySites,
+      now,
+    );
+
+    const terms = listQueryWords(q).map(toSearchTerm);
+    const hasSubject = text.subjectWords.length > 0;
+    const isWholeName = ({ name }: Phenomenon): boolean =>
+      terms.length === listTerms(name).length &&
+      terms.every((term) => listTerms(name).includes(term));
+    const isNamed = (phenomenon: Phenomenon): boolean =>
+      hasSubject
+        ? containsTerms(phenomenon.name, terms)
+        : isWholeName(phenomenon);
+
+    const matches = this.findTextMatches(text)
       .filter(({ phenomenon }) => !type || type.includes(phenomenon.type))
       .filter(({ phenomenon }) => !rarity || rarity.includes(phenomenon.rarity))
       .map((match) =>
-        applyCriteria(match, isNamed(match) ? criteria : impliedCriteria),
+        applyCriteria(
+          match,
+          isNamed(match.phenomenon) ? queryCriteria : textCriteria,
+        ),
       )
       .filter((match) => match !== null);
-    const isWorldwideText = textWords.length > 0 && !impliedCriteria.viewpoints;
-    const origin = isWorldwideText
-      ? getQueryPosition({ lat: query.originLat, lon: query.originLon })
-      : null;
-    return moveToFront(rankMatches(matches, origin), isNamed);
+    return rankMatches(matches, {
+      prominenceByEntry: this.prominenceByEntry,
+      center: textCriteria.viewpoints?.at(0),
+      origin:
+        hasSubject && !textCriteria.viewpoints
+          ? getQueryPosition({ lat: query.originLat, lon: query.originLon })
+          : null,
+      hasWordsInName: ({ id, name }) =>
+        hasSubject &&
+        terms.length > 1 &&
+        (containsTerms(name, terms) || containsTerms(id, terms)),
+      isWholeName,
+    });
   }
 
-  private getFilterCriteria(
-    query: CatalogQuery,
-  ): Omit<SearchCriteria, 'eclipses'> {
+  private getFilters(query: CatalogQuery): Filters {
     const { fromMonth, toMonth, radiusKm } = query;
-    const position = getQueryPosition(query);
-    const territorySites = listTerritorySites(this.territories, query);
     return {
-      area: position && { ...position, radiusKm },
-      territorySites: territorySites && new Set(territorySites),
-      viewpoints: position
-        ? [position]
-        : territorySites && listViewpoints(territorySites),
+      position: getQueryPosition(query),
+      radiusKm,
+      sites: listTerritorySites(this.territories, query),
       months:
         fromMonth && toMonth ? listMonthsInRange({ fromMonth, toMonth }) : [],
     };
   }
 
-  /** An entry without sites need not match `territoryName`, so that "aurora Norway" finds the northern lights. */
-  private findTextMatches(words: string[], territoryName: string): TextMatch[] {
-    const territoryWords = listSearchWords(territoryName);
-    const isTerritoryWord = (word: string): boolean =>
-      territoryWords.includes(word);
-    const subjectWords = this.textIndex.selectMatchableWords(
-      words.filter((word) => !isTerritoryWord(word)),
+  private parseText(q: string, filters: Filters): ParsedText {
+    const words = omitFillerWords(listQueryWords(q));
+    const territory = findNamedTerritory(this.territories, q);
+    const territoryName = territory?.name ?? '';
+    const territorySites = territory?.sites ?? null;
+    const location =
+      filters.position || filters.sites
+        ? null
+        : this.locationNames.findLocation(words, territoryName);
+    const locationWords = location?.words ?? [];
+    const territoryWords = omitWords(
+      listSearchWords(territoryName),
+      locationWords,
     );
+    const { position, sites } = location ?? filters;
+    const viewpoint = listViewpoints(position, sites ?? territorySites)?.at(0);
+    const namedMonths = findNamedMonths(words, viewpoint?.lat);
+    return {
+      filters: {
+        ...filters,
+        position,
+        sites,
+        months: filters.months.length > 0 ? filters.months : namedMonths.months,
+      },
+      territoryWords,
+      territorySites,
+      subjectWords: this.textIndex.selectMatchableWords(
+        omitWords(words, [
+          ...locationWords,
+          ...territoryWords,
+          ...namedMonths.words,
+        ]),
+      ),
+    };
+  }
+
+  /** An entry without sites need not match `territoryWords`, so that "aurora Norway" finds the northern lights. */
+  private findTextMatches({
+    subjectWords,
+    territoryWords,
+  }: ParsedText): TextMatch[] {
     return [
       ...this.textIndex
-        .findMatches([...subjectWords, ...words.filter(isTerritoryWord)])
+        .findMatches([...subjectWords, ...territoryWords])
         .filter(({ sites }) => sites.length > 0),
       ...this.textIndex
         .findMatches(subjectWords)

@@ -8,33 +8,42 @@ import {
 } from './searchTerms';
 import { listRegionNames } from './territories';
 
-const FIELD_BOOSTS = {
-  name: 8,
-  site: 4,
-  region: 4,
-  country: 4,
-  keywords: 3,
-  description: 1,
+/** A family outweighs a name, so that "volcano" finds Stromboli before the volcano azaleas. */
+const RELEVANCE_BY_FIELD: Record<string, number> = {
+  family: 1,
+  country: 1,
+  topic: 1,
+  name: 0.8,
+  slug: 0.75,
+  region: 0.75,
+  site: 0.7,
+  description: 0.1,
 };
+const MIN_STEM_LENGTH = 4;
 
 /** An entry, or one of its sites. */
 interface IndexedSubject {
   phenomenon: Phenomenon;
   site?: Site;
+  topic?: string;
 }
 
 interface WordMatch {
-  entryScore: number;
-  scoreBySite: Map<Site, number>;
+  entryRelevance: number;
+  relevanceBySite: Map<Site, number>;
 }
 
 export interface TextMatch {
   phenomenon: Phenomenon;
   sites: Site[];
-  score: number;
+  /** That of the word that matches least well, from 0 to 1; null without words. */
+  relevance: number | null;
 }
 
-function toDocument({ phenomenon, site }: IndexedSubject, id: number): object {
+function toDocument(
+  { phenomenon, site, topic }: IndexedSubject,
+  id: number,
+): object {
   if (site) {
     return {
       id,
@@ -46,7 +55,10 @@ function toDocument({ phenomenon, site }: IndexedSubject, id: number): object {
   return {
     id,
     name: phenomenon.name,
-    keywords: `${phenomenon.id} ${getFamilyKeywords(phenomenon.family)}`,
+    slug: phenomenon.id,
+    family: getFamilyKeywords(phenomenon.family),
+    // An entry of "sharks-and-rays" is only one of the two.
+    topic: topic?.includes('-and-') ? '' : topic,
     description: phenomenon.description,
   };
 }
@@ -63,12 +75,29 @@ function listTranspositions(word: string): string[] {
   );
 }
 
+/** A word that ends in "ing" also matches by its stem, so that "hatching" finds hatchlings. */
+function createExactQuery(word: string): Query {
+  const stem = word.replace(/ing$/, '');
+  return stem !== word && stem.length >= MIN_STEM_LENGTH
+    ? { queries: [stem], prefix: true }
+    : word;
+}
+
 /** Returns the queries for `word`, strictest first. A longer word may have more typos. */
 function listWordQueries(word: string): Query[] {
   // One or two letters begin a word of almost every description.
-  const fields =
-    word.length <= 2 ? ['name', 'country'] : Object.keys(FIELD_BOOSTS);
-  const queries: Query[] = [word, { queries: [word], prefix: true, fields }];
+  if (word.length <= 2) {
+    const prefixQuery = {
+      queries: [word],
+      prefix: true,
+      fields: ['name', 'country'],
+    };
+    return [{ queries: [word, prefixQuery] }];
+  }
+  const queries: Query[] = [
+    createExactQuery(word),
+    { queries: [word], prefix: true },
+  ];
   if (word.length >= 4) {
     queries.push(
       { queries: listTranspositions(word) },
@@ -84,10 +113,12 @@ function listWordQueries(word: string): Query[] {
 /** Keeps the sites that match every word, and of those, the ones whose own text matches the most words. */
 function selectSites(sites: Site[], wordMatches: WordMatch[]): Site[] {
   const countOwnWords = (site: Site): number =>
-    wordMatches.filter(({ scoreBySite }) => scoreBySite.has(site)).length;
+    wordMatches.filter(({ relevanceBySite }) => relevanceBySite.has(site))
+      .length;
   const matchingSites = sites.filter((site) =>
     wordMatches.every(
-      ({ entryScore, scoreBySite }) => entryScore > 0 || scoreBySite.has(site),
+      ({ entryRelevance, relevanceBySite }) =>
+        entryRelevance > 0 || relevanceBySite.has(site),
     ),
   );
   const maxWordCount = Math.max(...matchingSites.map(countOwnWords));
@@ -98,19 +129,27 @@ function listMatchedFields({ match }: SearchResult): string[] {
   return Object.values(match).flat();
 }
 
+function getRelevance(result: SearchResult): number {
+  return Math.max(
+    ...listMatchedFields(result).map((field) => RELEVANCE_BY_FIELD[field]),
+  );
+}
+
 /** A full-text index of catalog entries and their sites. */
 export class TextIndex {
   private readonly subjects: IndexedSubject[];
   private readonly index = new MiniSearch({
-    fields: Object.keys(FIELD_BOOSTS),
+    fields: Object.keys(RELEVANCE_BY_FIELD),
     tokenize: listSearchWords,
     processTerm: toSearchTerm,
-    searchOptions: { boost: FIELD_BOOSTS },
   });
 
-  constructor(private readonly phenomena: Phenomenon[]) {
+  constructor(
+    private readonly phenomena: Phenomenon[],
+    topicByEntry?: Map<Phenomenon, string>,
+  ) {
     this.subjects = phenomena.flatMap((phenomenon) => [
-      { phenomenon },
+      { phenomenon, topic: topicByEntry?.get(phenomenon) },
       ...phenomenon.sites.map((site) => ({ phenomenon, site })),
     ]);
     this.index.addAll(this.subjects.map(toDocument));
@@ -122,7 +161,7 @@ export class TextIndex {
       return this.phenomena.map((phenomenon) => ({
         phenomenon,
         sites: phenomenon.sites,
-        score: 0,
+        relevance: null,
       }));
     }
     const matchesPerWord = words.map((word) => this.matchWord(word));
@@ -134,22 +173,43 @@ export class TextIndex {
         const wordMatches = matchesPerWord.map((matches) =>
           matches.get(phenomenon)!,
         );
-        const score = wordMatches.reduce(
-          (sum, { entryScore, scoreBySite }) =>
-            sum + Math.max(entryScore, ...scoreBySite.values()),
-          0,
+        const relevance = Math.min(
+          ...wordMatches.map(({ entryRelevance, relevanceBySite }) =>
+            Math.max(entryRelevance, ...relevanceBySite.values()),
+          ),
         );
         return {
           phenomenon,
           sites: selectSites(phenomenon.sites, wordMatches),
-          score,
+          relevance,
         };
       });
   }
 
-  /** Returns `words` when an entry matches them all, otherwise the one that matches the fewest entries. */
+  /** Returns the entry of each document that has every word of `text`: whole, or failing that, as a prefix. */
+  listMentions(text: string): Phenomenon[] {
+    const exactResults = this.index.search(text, { combineWith: 'AND' });
+    const results =
+      exactResults.length > 0
+        ? exactResults
+        : this.index.search(text, { combineWith: 'AND', prefix: true });
+    return results.map(({ id }) => this.subjects[id].phenomenon);
+  }
+
+  /**
+   * Returns `words` when an entry matches them all, otherwise the one that matches the fewest entries.
+   * They are joined when the catalog more often has them as one word, as it does "glow worms".
+   */
   selectMatchableWords(words: string[]): string[] {
-    if (words.length < 2 || this.findMatches(words).length > 0) {
+    if (words.length < 2) {
+      return words;
+    }
+    const matchCount = this.findMatches(words).length;
+    const compound = words.join('');
+    if (this.index.search(compound, { fields: ['name'] }).length > matchCount) {
+      return [compound];
+    }
+    if (matchCount > 0) {
       return words;
     }
     const entryCounts = words.map((word) => this.matchWord(word).size);
@@ -158,16 +218,17 @@ export class TextIndex {
 
   private matchWord(word: string): Map<Phenomenon, WordMatch> {
     const matches = new Map<Phenomenon, WordMatch>();
-    for (const { id, score } of this.omitRepeatedNames(this.searchWord(word))) {
-      const { phenomenon, site } = this.subjects[id];
+    for (const result of this.omitRepeatedNames(this.searchWord(word))) {
+      const { phenomenon, site } = this.subjects[result.id];
+      const relevance = getRelevance(result);
       const match = matches.get(phenomenon) ?? {
-        entryScore: 0,
-        scoreBySite: new Map(),
+        entryRelevance: 0,
+        relevanceBySite: new Map(),
       };
       if (site) {
-        match.scoreBySite.set(site, score);
+        match.relevanceBySite.set(site, relevance);
       } else {
-        match.entryScore = score;
+        match.entryRelevance = relevance;
       }
       matches.set(phenomenon, match);
     }

@@ -16,6 +16,12 @@ import { CatalogSearch } from './CatalogSearch';
 
 export type DarkSkySite = z.infer<typeof siteEntrySchema>;
 
+export interface CatalogFile {
+  /** The file's name without its extension, such as "cherry-blossom". */
+  topic: string;
+  phenomena: Phenomenon[];
+}
+
 export interface Catalog {
   phenomena: Phenomenon[];
   phenomenaById: Map<string, Phenomenon>;
@@ -26,13 +32,14 @@ export interface Catalog {
 }
 
 function createCatalog(
-  phenomena: Phenomenon[],
+  files: CatalogFile[],
   darkSkySites: DarkSkySite[],
 ): Catalog {
+  const phenomena = files.flatMap((file) => file.phenomena);
   const phenomenaById = new Map(
     phenomena.map((phenomenon) => [phenomenon.id, phenomenon]),
   );
-  const getSearch = memoizeFunction(1, () => new CatalogSearch(phenomena));
+  const getSearch = memoizeFunction(1, () => new CatalogSearch(files));
   return { phenomena, phenomenaById, darkSkySites, getSearch };
 }
 
@@ -62,19 +69,20 @@ function addCountryNames(phenomenon: Phenomenon): Phenomenon {
 
 export function loadCatalog(): Catalog {
   const directory = getDataPath('catalog');
-  const phenomena = readdirSync(directory, {
+  const files = readdirSync(directory, {
     recursive: true,
     encoding: 'utf8',
   })
     .filter((fileName) => fileName.endsWith('.json'))
     .sort()
-    .flatMap((fileName) =>
-      readList(path.join(directory, fileName), catalogEntrySchema),
-    )
-    .map(toPhenomenon)
-    .map(addCountryNames);
+    .map((fileName) => ({
+      topic: path.basename(fileName, '.json'),
+      phenomena: readList(path.join(directory, fileName), catalogEntrySchema)
+        .map(toPhenomenon)
+        .map(addCountryNames),
+    }));
   return createCatalog(
-    phenomena,
+    files,
     readList(getDataPath('dark-sky-sites.json'), siteEntrySchema),
   );
 }

@@ -86,7 +86,7 @@ function locateSites(
 }
 
 function locateViewpoint(
-  { phenomenon, score }: TextMatch,
+  { phenomenon, relevance }: TextMatch,
   { months, viewpoints, eclipses }: SearchCriteria,
 ): MatchLocations | null {
   const model = phenomenon.signalModel;
@@ -105,7 +105,7 @@ function locateViewpoint(
       eclipseTime: eclipse.time,
     };
   }
-  const isRequestedByText = score > 0;
+  const isRequestedByText = relevance !== null;
   if (months.length > 0 && hasVaryingMonths(phenomenon) && !isRequestedByText) {
     return null;
   }
@@ -125,7 +125,7 @@ export function applyCriteria(
   match: TextMatch,
   criteria: SearchCriteria,
 ): CatalogMatch | null {
-  const { phenomenon, score } = match;
+  const { phenomenon, relevance } = match;
   const locations =
     phenomenon.sites.length > 0
       ? locateSites(match, criteria)
@@ -139,7 +139,7 @@ export function applyCriteria(
   );
   return {
     phenomenon,
-    score,
+    relevance,
     sites,
     seasons,
     distanceKm,

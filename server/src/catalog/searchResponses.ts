@@ -24,7 +24,7 @@ export function toCatalogItem({
   distanceKm,
   viewpoint,
   eclipseTime,
-}: Omit<CatalogMatch, 'score' | 'isPeak'>): CatalogItem {
+}: Omit<CatalogMatch, 'relevance' | 'isPeak'>): CatalogItem {
   return catalogItemSchema.parse({
     ...phenomenon,
     seasonMonths: mergeMonths(seasons, 'seasonMonths'),

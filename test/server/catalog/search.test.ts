@@ -26,11 +26,21 @@ for (const [q, expectedId] of [
   ['  NORTHERN Lights ', 'aurora-borealis'],
   ['northen lihgts', 'aurora-borealis'],
   ['severn bores', 'severn-bore'],
-  ['jacar', 'jacaranda-bloom'],
+  ['jacar', 'pretoria-jacarandas'],
   ['minsterworth', 'severn-bore'],
   ['wildebeast kenya', 'mara-river-crossings'],
   ['bore gloucestershire', 'severn-bore'],
   ['elephant march', 'amboseli-swamp-elephants'],
+  ['cherry blossom', 'japan-cherry-blossom'],
+  ['volcano', 'stromboli-explosions'],
+  ['geysers', 'old-faithful'],
+  ['monarch', 'mexico-monarch-colonies'],
+  ['shooting stars', 'geminids'],
+  ['Victoria Falls', 'victoria-falls-flood'],
+  ['Iceland winter', 'aurora-borealis'],
+  ['best time to visit Iceland', 'aurora-borealis'],
+  ['northern lights Reykjavik', 'aurora-borealis'],
+  ['Bolivia Feb', 'uyuni-mirror'],
 ]) {
   it(`ranks ${expectedId} first for "${q}"`, async () => {
     assert.equal((await searchItems({ q }))[0].id, expectedId);
@@ -42,6 +52,9 @@ for (const [q, expectedName] of [
   ['whale watching', /whales/i],
   ['monarch butterflies', /^Monarch/],
   ['the Great Migration', /Mara River/],
+  ['turtles hatching', /hatchling/],
+  ['glow worms', /glowworm caves/],
+  ['Costa Ri', /Tortuguero/],
 ]) {
   it(`finds ${expectedName} for "${q}"`, async () => {
     const items = await searchItems({ q });
@@ -64,6 +77,51 @@ for (const [first, second] of [
   });
 }
 
+it('ranks the Mara crossings among the first three for Kenya in July', async () => {
+  const items = await searchItems({ countryCode: 'KE', ...JULY });
+
+  assert.ok(items.slice(0, 3).some(({ id }) => id === 'mara-river-crossings'));
+});
+
+it("reads a season in the place's own hemisphere", async () => {
+  assert.deepEqual(
+    await searchItems({ q: 'Australia in summer' }),
+    await searchItems({ q: 'Australia December to February' }),
+  );
+});
+
+it('reads a town as the area around it', async () => {
+  const items = await searchItems({ q: 'whales Tromsø' });
+
+  assert.ok(items.length > 0);
+  assert.ok(
+    items.every(({ distanceKm }) => distanceKm > 0 && distanceKm <= 300),
+  );
+});
+
+it('does not read Jupiter as the town in Florida', async () => {
+  const items = await searchItems({ q: 'Jupiter' });
+
+  assert.ok(items.every(({ distanceKm }) => distanceKm === null));
+});
+
+it('reads a continent as its countries', async () => {
+  assert.ok(
+    await findItem({ q: 'flamingos Africa' }, 'rift-valley-lesser-flamingos'),
+  );
+  assert.equal(
+    await findItem({ q: 'flamingos Africa' }, 'mumbai-flamingos'),
+    undefined,
+  );
+});
+
+it('does not read South Africa as the continent', async () => {
+  assert.equal(
+    await findItem({ q: 'wildebeest South Africa' }, 'mara-river-crossings'),
+    undefined,
+  );
+});
+
 it('ranks a match near the origin before distant ones', async () => {
   const [{ sites }] = await searchItems({
     q: 'whales',
@@ -80,12 +138,12 @@ it("keeps every site when one site's name repeats the entry's", async () => {
   assert.equal(sites.length, catalog.phenomenaById.get(id).sites.length);
 });
 
-it('finds any entry by its own name', async () => {
+it('ranks any entry first for its own name', async () => {
   await checkProperty(
     fc.asyncProperty(
       fc.constantFrom(...catalog.phenomena),
       async ({ id, name }) => {
-        assert.ok(await findItem({ q: name }, id));
+        assert.equal((await searchItems({ q: name }))[0].id, id);
       },
     ),
     50,
