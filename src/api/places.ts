@@ -17,7 +17,10 @@ export async function searchPlaces(
 export async function fetchNearestPlace(
   api: ApiClient,
   { lat, lon }: Coordinates,
+  time?: string,
 ): Promise<Place> {
-  const response = await api.get('/places/nearest', { params: { lat, lon } });
+  const response = await api.get('/places/nearest', {
+    params: { lat, lon, time },
+  });
   return placeSchema.parse(response.data);
 }

@@ -1,7 +1,22 @@
 import type { PhenomenonSummary } from '@earthshine/domain/catalog/catalogApi';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { roundCoordinates } from '@earthshine/domain/geo/coordinates';
+import { DAY_MS } from '@earthshine/domain/time/durations';
+import { floorTime } from '@earthshine/domain/time/interval';
+import { toIsoTime } from '@earthshine/domain/time/isoTime';
+import {
+  type TimeZoneRules,
+  timeZoneRulesSchema,
+} from '@earthshine/domain/time/timeZone';
+import {
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { fetchNearestPlace } from '../api/places';
 import { useRuntime } from '../runtime/RuntimeContext';
+import type { EditorState } from '../stores/journal/editorState';
 import type { Photo } from '../stores/journal/photo';
+import { POSITION_DECIMAL_PLACES } from '../stores/PlacesStore';
 import { EMPTY_FILTERS } from '../utils/catalogFilters';
 import { normalizeName } from '../utils/normalizeName';
 import { listCachedSearches, useCatalogSearch } from './catalogQueries';
@@ -21,6 +36,34 @@ export function usePhotoDownload(
       await photos.downloadPhoto(entryId, id, remoteKey!);
       return null;
     },
+  });
+}
+
+/** Fetches the offsets at the draft's place around an edited time. A place has only its future offsets, and a saved entry only one. */
+export function useDraftZoneRules({
+  draft,
+  baseDraft,
+}: EditorState): UseQueryResult<TimeZoneRules> {
+  const { api } = useRuntime();
+  const { lat, lon, time, isNow, timeZoneRules } = draft;
+  const isEdited = time !== baseDraft.time || lat !== baseDraft.lat;
+  const dayStart = toIsoTime(floorTime(time, DAY_MS));
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: ['draftZoneRules', lat, lon, dayStart],
+    queryFn:
+      lat === null || lon === null
+        ? skipToken
+        : async () => {
+            const position = roundCoordinates(
+              { lat, lon },
+              POSITION_DECIMAL_PLACES,
+            );
+            return timeZoneRulesSchema.parse(
+              await fetchNearestPlace(api, position, dayStart),
+            );
+          },
+    enabled: isEdited && !isNow && timeZoneRules !== null,
   });
 }
 

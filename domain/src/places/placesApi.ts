@@ -1,11 +1,18 @@
 import { z } from 'zod';
+import { coordinatesQuerySchema } from '../api/queryParameters';
 import { coordinatesSchema } from '../geo/coordinates';
+import { isoTimeSchema } from '../time/isoTime';
 import { timeZoneRulesSchema } from '../time/timeZone';
 
 export const MAX_SEARCH_LENGTH = 100;
 
 export const placeSearchQuerySchema = z.object({
   q: z.string().trim().min(1).max(MAX_SEARCH_LENGTH),
+});
+
+export const nearestPlaceQuerySchema = coordinatesQuerySchema.extend({
+  /** The start of the two years that `utcOffsets` covers; now by default. */
+  time: isoTimeSchema.transform((text) => Date.parse(text)).optional(),
 });
 
 export const placeSchema = z.object({

@@ -1,5 +1,7 @@
-import { coordinatesQuerySchema } from '@earthshine/domain/api/queryParameters';
-import { placeSearchQuerySchema } from '@earthshine/domain/places/placesApi';
+import {
+  nearestPlaceQuerySchema,
+  placeSearchQuerySchema,
+} from '@earthshine/domain/places/placesApi';
 import { Router } from 'express';
 import type { AppDependencies } from '../dependencies';
 import { parseInput } from '../http/parseInput';
@@ -17,8 +19,11 @@ export function createPlaceRouter({ clock }: AppDependencies): Router {
   });
 
   router.get('/places/nearest', (request, response) => {
-    const point = parseInput(coordinatesQuerySchema, request.query);
-    response.json(describePoint(point, clock.getTime()));
+    const { time, ...point } = parseInput(
+      nearestPlaceQuerySchema,
+      request.query,
+    );
+    response.json(describePoint(point, time ?? clock.getTime()));
   });
 
   return router;

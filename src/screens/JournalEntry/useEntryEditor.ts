@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import type { StackParams } from '../../navigation/routes';
+import { useDraftZoneRules } from '../../queries/journalQueries';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useServices } from '../../services/AppServices';
 import {
@@ -14,6 +15,7 @@ import {
   createDraft,
   type EntryDraft,
   setDraftPlace,
+  setDraftZoneRules,
   toSighting,
 } from '../../stores/journal/entryDraft';
 import { type DraftPhotos, useDraftPhotos } from './useDraftPhotos';
@@ -77,6 +79,17 @@ export function useEntryEditor(params: Params): EntryEditor {
     setState((current) => rebaseState(current, content));
   }
   const draftPhotos = useDraftPhotos(state, setState);
+
+  const fetchedRules = useDraftZoneRules(state).data;
+  const draftRules = state.draft.timeZoneRules;
+  useEffect(() => {
+    if (fetchedRules && fetchedRules !== draftRules) {
+      setState((current) => ({
+        ...current,
+        draft: setDraftZoneRules(current.draft, fetchedRules, locale),
+      }));
+    }
+  }, [fetchedRules, draftRules, locale]);
 
   const saving = useMutation({
     mutationFn: async () => {

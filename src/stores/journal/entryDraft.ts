@@ -6,6 +6,7 @@ import { MINUTE_MS } from '@earthshine/domain/time/durations';
 import { toIsoTime } from '@earthshine/domain/time/isoTime';
 import {
   getUtcOffsetMinutes,
+  type TimeZoneRules,
   timeZoneRulesSchema,
 } from '@earthshine/domain/time/timeZone';
 import { z } from 'zod';
@@ -120,6 +121,22 @@ export function setDraftPlace(
   return draft.isNow
     ? movedDraft
     : keepClockTime(movedDraft, getDraftOffsetMinutes(draft, locale), locale);
+}
+
+/** Keeps the clock time. Ignores a neighboring zone, which a rounded position can yield. A saved entry's zone has no name. */
+export function setDraftZoneRules(
+  draft: EntryDraft,
+  timeZoneRules: TimeZoneRules,
+  locale: LocaleService,
+): EntryDraft {
+  const timeZone = draft.timeZoneRules?.timeZone;
+  return timeZone === '' || timeZone === timeZoneRules.timeZone
+    ? keepClockTime(
+        { ...draft, timeZoneRules },
+        getDraftOffsetMinutes(draft, locale),
+        locale,
+      )
+    : draft;
 }
 
 export function toSighting(draft: EntryDraft, locale: LocaleService): Sighting {

@@ -4,6 +4,7 @@ import {
   createDraft,
   setDraftPlace,
   setDraftTime,
+  setDraftZoneRules,
   toDraft,
   toSighting,
 } from '../../../src/stores/journal/entryDraft';
@@ -65,6 +66,16 @@ it('keeps the UTC offset of an entry that is edited in another zone', () => {
   );
 
   expect(toSighting(toDraft(sighting), OSLO_LOCALE)).toEqual(sighting);
+});
+
+it("ignores the rules of another zone than the place's", () => {
+  const draft = setDraftPlace(NEW_DRAFT, TOKYO, OSLO_LOCALE);
+  const rules = {
+    timeZone: 'Asia/Sakhalin',
+    utcOffsets: [{ startsAt: 0, offsetMinutes: 660 }],
+  };
+
+  expect(setDraftZoneRules(draft, rules, OSLO_LOCALE)).toEqual(draft);
 });
 
 it('keeps any printable notes unchanged', () => {

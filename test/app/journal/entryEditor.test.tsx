@@ -59,6 +59,23 @@ it('saves every field of the form', async () => {
   });
 });
 
+it('gives a past date the daylight saving offset of its foreign place', async () => {
+  await pressButton(/^Place/);
+  await pressButton('Search or pick on the map');
+  await typeText('Town or city', 'chicago');
+  await pressButton(/^Chicago, /);
+  await saveSighting();
+  await pressButton('Fogbow');
+
+  await pickTime(/^Date/, '2026-07-01T10:00-06:00');
+
+  await screen.findByText(/^10:00 UTC.5$/);
+  expect(await saveAndLoadContent()).toMatchObject({
+    observedAt: '2026-07-01T15:00:00.000Z',
+    utcOffsetMinutes: -300,
+  });
+});
+
 it("saves the phone's exact position while offline", async () => {
   const position = { lat: 69.6492, lon: 18.9553 };
   phone.moveTo(position);

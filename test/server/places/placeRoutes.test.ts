@@ -116,6 +116,16 @@ describe('GET /places/nearest', () => {
     );
   });
 
+  it('starts the offsets at `time`', async () => {
+    const { utcOffsets } = await fetchNearestPlace({
+      lat: 51.5,
+      lon: 0,
+      time: '1999-08-11T10:00:00Z',
+    });
+
+    assert.equal(utcOffsets[0].offsetMinutes, 60);
+  });
+
   it('gives a negative half-hour offset its sign', async () => {
     const { utcOffsets } = await fetchNearestPlace({ lat: 47.56, lon: -52.71 });
 
