@@ -134,6 +134,16 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Close');
       await pressButton(page, 'Delete sighting');
       await captureScreen('journal-editor-delete');
+
+      await server.dependencies.pool.query(
+        'DELETE FROM users WHERE email = $1',
+        [email],
+      );
+      await page.reload();
+      await pressButton(page, 'Back');
+      await page.getByRole('tab', { name: 'Journal' }).click();
+      await signIn(page, server.url, email);
+      await captureScreen('journal-previous-account');
     },
   },
 ];

@@ -52,7 +52,12 @@ export function useDraftPhotos(
   return {
     photos,
     picking,
-    removePhoto: (photoId) =>
-      updateState((current) => removeEditorPhoto(current, photoId)),
+    removePhoto: (photoId) => {
+      updateState((current) => removeEditorPhoto(current, photoId));
+      // Clears the message about the limit of photos.
+      if (!picking.isPending) {
+        picking.reset();
+      }
+    },
   };
 }

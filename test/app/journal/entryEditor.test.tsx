@@ -197,3 +197,14 @@ it("gives the time picker the user's time format", async () => {
 
   expect(screen.getByTestId('date-picker')).toHaveProp('timeFormat', '24h');
 });
+
+it('clears the message about the photo limit when a photo is removed', async () => {
+  await pickPhotos(phone, Array(11).fill({}));
+  await screen.findByText(/Remove one to add another/);
+
+  await pressButton('Remove photo 10');
+
+  await waitFor(() =>
+    expect(screen.queryByText(/Remove one to add another/)).toBeNull(),
+  );
+});

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { RequestError } from '../../../src/api/client';
 import {
   addEntry,
   createDevice,
   launchJournal,
   listServerFiles,
   openJournal,
+  saveSighting,
   setDeviceOnline,
+  startSighting,
   syncDevices,
 } from '../../support/app/journalActions';
 import { pressButton, pressControl } from '../../support/app/screenActions';
@@ -53,6 +56,15 @@ describe('with three sightings', () => {
 
     expect(listTexts(/^(fogbow|cranes)$/i)).toEqual(['Cranes']);
   });
+
+  it('shows a new sighting that the filter would hide', async () => {
+    await pressControl('radio', 'Life');
+
+    await startSighting('Halo');
+    await saveSighting();
+
+    expect(screen.getByText('Halo')).toBeVisible();
+  });
 });
 
 it('uploads a failed photo when Retry is pressed', async () => {
@@ -67,6 +79,18 @@ it('uploads a failed photo when Retry is pressed', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('Synced')).toBeVisible();
+});
+
+it("names the account's limit on a sighting that exceeds it", async () => {
+  const device = await createDevice();
+  jest
+    .spyOn(device.authenticatedApi, 'put')
+    .mockRejectedValue(new RequestError('journal_limit', 409));
+  await addEntry(device);
+
+  await launchJournal(device);
+
+  expect(screen.getByText(/holds up to 20,000 sightings/)).toBeVisible();
 });
 
 it('offers to try again when the server is unreachable', async () => {

@@ -48,6 +48,14 @@ export function EntryList({
   const refresh = useMutation({ mutationFn: () => journal.syncEntries() });
 
   const [selectedType, setSelectedType] = useState<PhenomenonType | null>(null);
+  // The filter must not hide a sighting that was just saved.
+  const [entryCount, setEntryCount] = useState(entries.length);
+  if (entries.length !== entryCount) {
+    setEntryCount(entries.length);
+    if (entries.length > entryCount) {
+      setSelectedType(null);
+    }
+  }
   const entriesByType = groupItems(entries, ({ content }) =>
     getSightingType(content),
   );
