@@ -5,20 +5,29 @@ import {
   MIN_SCORE_BY_VERDICT,
   type Verdict,
 } from '../forecast/score';
+import { isFollowed } from './eligibility';
 
 export interface FollowedPhenomenon extends PhenomenonSummary {
   /** Undefined until the server has the follow. */
   bestVerdict?: Verdict;
 }
 
-/** Returns an entry's verdict in perfect conditions. Only reports raise a signal above `baseSignal`. */
-export function getBestVerdict({
-  baseSignal,
-  signalModel,
-}: Pick<Phenomenon, 'baseSignal' | 'signalModel'>): Verdict {
+/** Only sighting reports raise a signal above `baseSignal`. */
+function getMaxScore({ baseSignal, signalModel }: Phenomenon): number {
   return signalModel.kind === 'sightingReports'
-    ? 'worth'
-    : getVerdict(Math.round(100 * baseSignal));
+    ? 100
+    : Math.round(100 * baseSignal);
+}
+
+/** Returns the verdict in perfect conditions of a followed entry, or of one that replaces it. */
+export function getBestVerdict(
+  followedId: string,
+  phenomena: Phenomenon[],
+): Verdict {
+  const scores = phenomena
+    .filter((phenomenon) => isFollowed(phenomenon, [followedId]))
+    .map(getMaxScore);
+  return getVerdict(Math.max(...scores));
 }
 
 export function canReachVerdict(

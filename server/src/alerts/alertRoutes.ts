@@ -69,9 +69,7 @@ export function createAlertRouter(dependencies: AppDependencies): Router {
     const follows = await selectFollows(pool, userId);
     const items = addPhenomena(catalog, follows).map((follow) => ({
       ...follow,
-      bestVerdict: getBestVerdict(
-        requirePhenomenon(catalog, follow.phenomenonId),
-      ),
+      bestVerdict: getBestVerdict(follow.phenomenonId, catalog.phenomena),
     }));
     response.json({ items });
   });

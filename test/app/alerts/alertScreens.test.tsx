@@ -171,12 +171,12 @@ describe('Alerts settings', () => {
   it('marks a follow that never reaches the minimum verdict', async () => {
     const phone = await createFollowingPhone();
     const { authenticatedApi } = await loadHeadlessRuntime(phone);
-    await saveFollow(authenticatedApi, 'jupiter', true);
+    await saveFollow(authenticatedApi, 'norway-herring-orcas', true);
 
     await launchAlertSettings(phone);
 
     expect(screen.getByRole('button', { name: /No alerts/ })).toHaveTextContent(
-      /Jupiter/,
+      /Orcas/,
     );
   });
 
