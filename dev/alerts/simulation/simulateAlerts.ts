@@ -14,7 +14,6 @@ import { type City, SimulatedPhone, type UserProfile } from './SimulatedPhone';
 const SEED = 20270108;
 const MEAN_SYNC_INTERVAL_MS = 6 * HOUR_MS;
 const SUDDEN_OVERCAST_PROBABILITY = 0.1;
-const FOLLOW_COUNT = 5;
 
 const CITIES: City[] = [
   { lat: 36.5, lon: -6.3, timeZone: 'Europe/Madrid' },
@@ -37,6 +36,7 @@ const CLOCK_SKEWS_MS = [0, 10 * MINUTE_MS, -3 * HOUR_MS];
 
 export interface SimulationSettings {
   userCount: number;
+  followCount: number;
   startDate: string;
   dayCount: number;
 }
@@ -52,16 +52,17 @@ async function fetchTodayItems(
   return todayForecastSchema.parse(response.data).items;
 }
 
-/** Users follow the best of their city, so that the caps are always under pressure. */
+/** Users follow the best of their city, so that the caps are under pressure. */
 async function createProfile(
   api: ApiClient,
   index: number,
+  followCount: number,
   getRandom: () => number,
 ): Promise<UserProfile> {
   const city = CITIES[index % CITIES.length];
   const bestItems = (await fetchTodayItems(api, city)).slice(
     0,
-    2 * FOLLOW_COUNT,
+    2 * followCount,
   );
   return {
     city,
@@ -71,7 +72,7 @@ async function createProfile(
       minVerdict: pickItem(['worth', 'possible'], getRandom),
     },
     followedIds: Array.from(
-      { length: FOLLOW_COUNT },
+      { length: followCount },
       () => pickItem(bestItems, getRandom).phenomenon.id,
     ),
   };
@@ -102,7 +103,7 @@ async function collectOutcome(
 
 async function runSimulation(
   urls: string[],
-  { userCount, startDate, dayCount }: SimulationSettings,
+  { userCount, followCount, startDate, dayCount }: SimulationSettings,
 ): Promise<SimulationOutcome[]> {
   const getRandom = createRandom(SEED);
   const apis = urls.map(createApiClient);
@@ -127,7 +128,7 @@ async function runSimulation(
   await publishConditions();
   const phones: SimulatedPhone[] = [];
   for (let index = 0; index < userCount; index += 1) {
-    const profile = await createProfile(apis[0], index, getRandom);
+    const profile = await createProfile(apis[0], index, followCount, getRandom);
     const phone = new SimulatedPhone(
       profile,
       urls,

@@ -6,6 +6,7 @@ import { countViolations } from '../../../dev/alerts/simulation/violations';
 it('breaks no rule with two servers, concurrent syncs, lost responses and changing weather', async () => {
   const outcomes = await simulateAlerts({
     userCount: 5,
+    followCount: 10,
     startDate: '2027-07-26',
     dayCount: 10,
   });
