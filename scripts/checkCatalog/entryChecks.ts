@@ -20,8 +20,13 @@ const MAX_EVERYDAY_BASE_SIGNAL = 0.65;
 const HAZARDOUS_FAMILIES: Family[] = [
   'lava',
   'geothermal',
+  'mudVolcano',
+  'eternalFlame',
   'tide',
+  'tidalBore',
+  'tidalCurrent',
   'wave',
+  'blowhole',
   'seaIce',
   'ice',
   'glacier',

@@ -13,18 +13,31 @@ export const FAMILIES_BY_TYPE = {
   sky: [
     'aurora',
     'deepSky',
+    'zodiacalLight',
     'planet',
     'moon',
+    'crescentMoon',
     'meteorShower',
     'eclipse',
+    'lunarEclipse',
     'alignment',
+    'twilight',
     'cloud',
     'optics',
     'storm',
   ],
-  sea: ['tide', 'wave', 'seaIce', 'bioluminescence'],
+  sea: [
+    'tide',
+    'tidalBore',
+    'tidalCurrent',
+    'wave',
+    'blowhole',
+    'seaIce',
+    'bioluminescence',
+  ],
   land: [
     'blossom',
+    'floweringTree',
     'wildflower',
     'autumnColor',
     'waterfall',
@@ -36,6 +49,7 @@ export const FAMILIES_BY_TYPE = {
   life: [
     'bird',
     'perchingBird',
+    'groundBird',
     'raptor',
     'crane',
     'flamingo',
@@ -48,6 +62,7 @@ export const FAMILIES_BY_TYPE = {
     'dolphin',
     'seal',
     'fish',
+    'shoal',
     'elasmobranch',
     'mammal',
     'bear',
@@ -64,7 +79,7 @@ export const FAMILIES_BY_TYPE = {
     'cicada',
     'firefly',
   ],
-  fire: ['lava', 'geothermal'],
+  fire: ['lava', 'geothermal', 'mudVolcano', 'eternalFlame'],
 } as const satisfies Record<PhenomenonType, readonly string[]>;
 
 export const familySchema = z.enum(Object.values(FAMILIES_BY_TYPE).flat());

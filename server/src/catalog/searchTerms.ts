@@ -25,10 +25,13 @@ const TERM_BY_VARIANT = new Map([
 
 const SYNONYMS_BY_FAMILY: Partial<Record<Family, string>> = {
   deepSky: 'stars stargazing',
+  zodiacalLight: 'stargazing',
   meteorShower: 'shooting stars',
   blossom: 'flowers bloom',
+  floweringTree: 'flowers bloom blossom',
   wildflower: 'flowers bloom',
   autumnColor: 'fall foliage leaves',
+  blowhole: 'waves',
   bioluminescence: 'glowing waves water',
   raptor: 'birds of prey',
   crane: 'birds',
@@ -39,6 +42,7 @@ const SYNONYMS_BY_FAMILY: Partial<Record<Family, string>> = {
   penguin: 'birds seabirds',
   dolphin: 'marine mammals',
   seal: 'marine mammals',
+  shoal: 'fish',
   elasmobranch: 'fish',
   bear: 'mammals',
   bigCat: 'mammals',
@@ -48,6 +52,8 @@ const SYNONYMS_BY_FAMILY: Partial<Record<Family, string>> = {
   turtle: 'reptiles',
   cicada: 'insects',
   lava: 'volcano eruption',
+  mudVolcano: 'geothermal',
+  eternalFlame: 'geothermal fire',
 };
 
 export function getFamilyKeywords(family: Family): string {

@@ -18,6 +18,9 @@ export const DISTANT_BIRD = mirrorMotif('M0,-0.4 Q3,-4 8,-2 Q3,-2 0,1.4Z');
 export const FLOWER = repeatRadially('M0,0 C-4.5,-6 4.5,-6 0,0Z', 5);
 export const FISH =
   'M12,0 Q8,-4 2,-4 L-2,-6.5 L-2,-3.5 L-9,-1 L-14,-5 L-12,0 L-14,5 L-9,1 L-3,3.2 L-3,5.5 L0,3.8 Q8,4 12,0Z';
+/** The sunlit right edge of a moon of radius 25. */
+export const CRESCENT =
+  'M0,-25 C13.8,-25 25,-13.8 25,0 C25,13.8 13.8,25 0,25 C20,17 20,-17 0,-25Z';
 /** The dark plains on a moon of radius 29. */
 export const LUNAR_MARIA =
   'M-21,-9 C-18,-20 -5,-22 -3,-14 C-1,-8 -8,-6 -6,0 C-2,6 -5,13 -11,11 C-14,5 -24,4 -21,-9Z M2,-15 C7,-20 13,-14 12,-9 C19,-7 17,-1 20,4 C20,11 14,9 13,4 C7,5 5,-1 6,-5 C1,-6 0,-11 2,-15Z' +
@@ -63,3 +66,6 @@ export const ACACIA =
 /** In scene coordinates, from the top of the canvas to its bottom. */
 export const FOREST_TRUNKS =
   'M30,-50 L44,-50 L47,120 L26,120Z M84,-50 L90,-50 L92,120 L82,120Z M270,-50 L277,-50 L279,120 L268,120Z M326,-50 L342,-50 L346,120 L323,120Z';
+/** Underwater light, in scene coordinates. */
+export const SUNBEAMS =
+  'M120,-50 L146,-50 L96,110 L40,110Z M176,-50 L192,-50 L190,110 L146,110Z M224,-50 L246,-50 L310,110 L250,110Z';

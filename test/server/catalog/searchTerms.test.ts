@@ -11,6 +11,12 @@ for (const [queryText, family] of [
   ['marine mammals', 'seal'],
   ['big cats', 'bigCat'],
   ['reptiles', 'turtle'],
+  ['fish', 'shoal'],
+  ['tides', 'tidalBore'],
+  ['waves', 'blowhole'],
+  ['blossom', 'floweringTree'],
+  ['stargazing', 'zodiacalLight'],
+  ['geothermal', 'mudVolcano'],
 ]) {
   it(`matches "${queryText}" to an entry of family ${family}`, () => {
     const index = new TextIndex([

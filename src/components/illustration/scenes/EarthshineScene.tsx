@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { Group, Hills, Pines, Repeat, Scatter } from '../layers';
-import { DOT, LUNAR_MARIA, SPARKLE } from '../motifs';
+import { CRESCENT, DOT, LUNAR_MARIA, SPARKLE } from '../motifs';
 import { Disc, Glow, Shape } from '../primitives';
 import { Scene } from '../Scene';
-
-const CRESCENT = 'M0,-25 A25,25 0 0 1 0,25 C20,17 20,-17 0,-25Z';
 
 export function EarthshineScene(): ReactNode {
   return (

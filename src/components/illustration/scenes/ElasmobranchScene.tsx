@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Group, Hills, Repeat, Scatter } from '../layers';
-import { FISH, GRASS } from '../motifs';
+import { FISH, GRASS, SUNBEAMS } from '../motifs';
 import { mirrorMotif } from '../paths';
 import { Disc, Gradient, Shape, Stroke } from '../primitives';
 import { Scene } from '../Scene';
@@ -14,8 +14,6 @@ const GILLS_AND_MOUTH =
 const MANTA = mirrorMotif(
   'M0,-15 L4,-15 Q3,-21 6,-23 Q9,-19 9,-14 C20,-14 36,-6 48,8 C32,2 18,6 7,16 L4,21 L1,20 L0,48Z',
 );
-const SUNBEAMS =
-  'M120,-50 H146 L96,110 H40Z M176,-50 H192 L190,110 H146Z M224,-50 H246 L310,110 H250Z';
 
 export function ElasmobranchScene(): ReactNode {
   return (
