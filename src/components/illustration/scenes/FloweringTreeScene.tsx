@@ -1,18 +1,14 @@
 import type { ReactNode } from 'react';
 import { Group, Hills, Repeat, Scatter } from '../layers';
-import { DOT, PUFF } from '../motifs';
-import { type Placement, repeatMotif } from '../paths';
+import { DOT } from '../motifs';
+import { type Placement } from '../paths';
 import { Shape } from '../primitives';
 import { Scene } from '../Scene';
 
 const BRANCHES =
   'M-6,0 Q-2,-10 -4,-20 C-12,-30 -30,-30 -46,-44 L-44,-45 Q-36,-38 -26,-35 L-29,-54 L-27,-54 L-22,-33.6 Q-10,-30 -3,-25 C-3,-38 -12,-46 -12,-62 L-10,-62 Q-9,-50 -3,-42 L8,-62 L10,-61 L-1,-37 L2,-25 Q10,-30 18,-35 L26,-56 L28,-55 L23,-36 Q36,-38 46,-45 L47,-43 C34,-31 14,-32 4,-18 Q2,-8 7,0Z';
-const FLOWER_CLUSTER = repeatMotif(PUFF, [
-  [-12, 1, 5.4],
-  [-5, -2.4, 7],
-  [4, -2, 7.4],
-  [12, 1.4, 5],
-]);
+const FLOWER_CLUSTER =
+  'M-16,3 Q-18,0 -15,-2 Q-14,-5 -11,-4 Q-11.5,-7.5 -8,-8 Q-5,-11 -2,-8 Q0.5,-11.5 4,-9 Q8,-10 9,-6 Q12,-6 12,-3 Q15.5,-3.5 16,0 Q18,3 15,5 Q12,8 9,5 Q6,8 3,5 Q-0.5,7.5 -3,4 Q-5.5,7.5 -9,5 Q-13.5,7.5 -16,3Z';
 const BACK_CLUSTERS: Placement[] = [
   [-50, -40, 1],
   [-28, -47, 1.4],
