@@ -44,11 +44,12 @@ export function ZoomableView({
     .withTestId('photo-double-tap')
     .numberOfTaps(2)
     .onStart((point) => {
-      const target = isZoomed
-        ? NO_ZOOM
-        : zoomAround(NO_ZOOM, DOUBLE_TAP_SCALE, point, layout);
+      const target =
+        zoom.get().scale > 1
+          ? NO_ZOOM
+          : zoomAround(NO_ZOOM, DOUBLE_TAP_SCALE, point, layout);
       zoom.set(withTiming(target));
-      scheduleOnRN(onZoomChange, !isZoomed);
+      scheduleOnRN(onZoomChange, target.scale > 1);
     });
 
   const zoomStyle = useAnimatedStyle(() => {
