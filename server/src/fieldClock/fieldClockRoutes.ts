@@ -2,9 +2,9 @@ import { rangeQuerySchema } from '@earthshine/domain/fieldClock/fieldClockApi';
 import { listMeteorPeaks } from '@earthshine/domain/fieldClock/meteorPeaks';
 import { Router } from 'express';
 import type { AppDependencies } from '../dependencies';
+import { createCachedAreaHandler } from '../forecast/cachedAreaHandler';
 import { parseInput } from '../http/parseInput';
 import { computeTideTable } from '../tides/tideTable';
-import { createCachedAreaHandler } from '../utils/cachedAreaHandler';
 import { computeTopWindowList } from './topWindowList';
 
 export function createFieldClockRouter(dependencies: AppDependencies): Router {

@@ -4,8 +4,8 @@ import { floorTime } from '@earthshine/domain/time/interval';
 import type { RequestHandler } from 'express';
 import { LRUCache } from 'lru-cache';
 import type { ForecastDependencies } from '../dependencies';
-import type { SearchArea } from '../forecast/candidates';
 import { parseInput } from '../http/parseInput';
+import type { SearchArea } from './candidates';
 
 const RESPONSE_CACHE_BYTES = 16 * 1024 * 1024;
 
