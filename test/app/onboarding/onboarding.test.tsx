@@ -23,6 +23,15 @@ it('opens Today directly on the next launch', async () => {
   expect(await findForecastCard('Northern lights')).toBeVisible();
 });
 
+it("returns to the previous step on Android's back button", async () => {
+  const phone = await requestLocation({ status: 'found', position: TROMSO });
+  await screen.findByText('Skip for now');
+
+  await act(async () => phone.services.system.pressBackButton());
+
+  expect(await screen.findByText('Your own sky')).toBeVisible();
+});
+
 it('sends the position rounded to 0.01°', async () => {
   const phone = await requestLocation({
     status: 'found',
