@@ -50,6 +50,8 @@ export interface SystemService {
   hideSplashScreen(): void;
   /** Replaces the action of Android's back button until it is unsubscribed. */
   interceptBackButton(listener: () => void): Unsubscribe;
+  /** Prevents the screen from dimming and locking until it is unsubscribed. */
+  keepScreenAwake(): Unsubscribe;
   openDirections(destination: Coordinates): void;
   /** Opens this app's page in the system settings. */
   openSettings(): void;

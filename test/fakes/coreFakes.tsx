@@ -53,6 +53,7 @@ function createFakeDeviceStatus() {
 
 function createFakeSystem() {
   const backListeners = [];
+  let isScreenAwake = false;
   return {
     hideSplashScreen: jest.fn(),
     openDirections: jest.fn(),
@@ -63,6 +64,13 @@ function createFakeSystem() {
       return () => backListeners.splice(backListeners.indexOf(listener), 1);
     },
     pressBackButton: () => backListeners.at(-1)(),
+    keepScreenAwake: () => {
+      isScreenAwake = true;
+      return () => {
+        isScreenAwake = false;
+      };
+    },
+    isScreenKeptAwake: () => isScreenAwake,
   };
 }
 

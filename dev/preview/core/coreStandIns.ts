@@ -63,6 +63,7 @@ function showNote(text: string): void {
 const system: SystemService = {
   hideSplashScreen: () => {},
   interceptBackButton: () => () => {},
+  keepScreenAwake: () => () => {},
   openDirections: ({ lat, lon }) =>
     showNote(`A phone would open its maps app at ${lat}, ${lon}.`),
   openSettings: () => showNote('A phone would open its settings.'),

@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { Alert, BackHandler, Linking, Platform, Share } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { SystemService } from '../../services/coreServices';
@@ -13,6 +17,10 @@ export const system: SystemService = {
       },
     );
     return () => subscription.remove();
+  },
+  keepScreenAwake: () => {
+    activateKeepAwake();
+    return deactivateKeepAwake;
   },
   openDirections: ({ lat, lon }) =>
     Linking.openURL(

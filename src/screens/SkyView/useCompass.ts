@@ -21,7 +21,7 @@ export function useCompass(
   { observer, time }: LocalSky,
   isEnabled: boolean,
 ): Compass {
-  const { orientationSensor } = useServices();
+  const { orientationSensor, system } = useServices();
   const [isMissing, setMissing] = useState(false);
   const [hasLowAccuracy, setLowAccuracy] = useState(false);
   const [isUnreliable] = useDebounce(hasLowAccuracy, CALIBRATION_DEBOUNCE_MS);
@@ -43,6 +43,13 @@ export function useCompass(
       onUnavailable: () => setMissing(true),
     });
   }, [orientationSensor, viewpoint, declinationDeg, isEnabled]);
+
+  // Pointing the phone needs no touch, so the screen would otherwise lock.
+  useEffect(() => {
+    if (isEnabled && !isMissing) {
+      return system.keepScreenAwake();
+    }
+  }, [system, isEnabled, isMissing]);
 
   return { isMissing, isUnreliable: isEnabled && isUnreliable };
 }

@@ -49,6 +49,15 @@ it('runs the sensor and the camera only in the foreground', async () => {
   expect(getDeviceUsage(phone)).toEqual({ sensorCount: 1, cameraCount: 1 });
 });
 
+it('keeps the screen awake until the user leaves Sky view', async () => {
+  const { system } = (await launchSkyView()).services;
+  expect(system.isScreenKeptAwake()).toBe(true);
+
+  await pressControl('tab', 'Today');
+
+  expect(system.isScreenKeptAwake()).toBe(false);
+});
+
 it('asks for a figure eight until the compass is accurate', async () => {
   const { orientationSensor } = (await launchSkyView()).services;
   const sample = createSample({ magneticHeadingDeg: 0 });
