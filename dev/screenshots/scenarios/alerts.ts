@@ -36,6 +36,9 @@ export const scenarios: Scenario[] = [
       await page.reload();
 
       await followFromToday(page, 'Orcas of');
+      await waitForText(page, 'No alerts for this one');
+      await captureScreen('follow-below-verdict');
+      await pressButton(page, 'Close');
       await pressButton(page, 'Back');
       await followFromToday(page, 'Northern lights');
       await waitForText(page, 'Coming up: Northern lights');

@@ -130,6 +130,16 @@ describe('switching alerts on', () => {
     expect(phone.services.system.openSettings).toHaveBeenCalled();
   });
 
+  it('offers a lower minimum verdict for a follow that never reaches it', async () => {
+    await launchOnboardedApp();
+    await openForecastCard('Orcas of Skjervøy');
+
+    await pressButton('Follow');
+    await pressButton('Include “Possible” sights');
+
+    await waitForSavedPrefs({ min_verdict: 'possible' });
+  });
+
   it('reports a gateway that cannot register', async () => {
     const phone = await createOnboardedPhone();
     phone.services.pushGateway = new FakePushGateway();

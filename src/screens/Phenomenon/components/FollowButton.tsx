@@ -1,4 +1,6 @@
+import { canReachVerdict } from '@earthshine/domain/alerts/bestVerdict';
 import type { PhenomenonSummary } from '@earthshine/domain/catalog/catalogApi';
+import { VERDICT_LABELS } from '@earthshine/domain/forecast/score';
 import { useMutation } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -40,8 +42,9 @@ export const FollowButton = observer(
       },
     });
     const isMuted = status !== 'on' && status !== 'unknown';
+    const followed = follows.find(({ id }) => id === phenomenon.id);
 
-    if (!follows.some(({ id }) => id === phenomenon.id)) {
+    if (!followed) {
       return (
         <Button
           icon="notifications-outline"
@@ -51,11 +54,17 @@ export const FollowButton = observer(
         />
       );
     }
+    const isBelowMinVerdict =
+      prefs !== undefined && !canReachVerdict(followed, prefs.minVerdict);
     return (
       <>
         <Button
           variant="secondary"
-          icon={isMuted ? 'notifications-off-outline' : 'checkmark'}
+          icon={
+            isMuted || isBelowMinVerdict
+              ? 'notifications-off-outline'
+              : 'checkmark'
+          }
           label="Following"
           style={style}
           onPress={() => alerts.setFollowed(phenomenon, false)}
@@ -68,6 +77,19 @@ export const FollowButton = observer(
             </Text>
             <ErrorText error={follow.error} />
             <AlertStatusBanner status={status} />
+          </Sheet>
+        )}
+        {follow.isSuccess && !isMuted && isBelowMinVerdict && (
+          <Sheet title="No alerts for this one" onClose={follow.reset}>
+            <Text>
+              {`Your alerts start at “${VERDICT_LABELS[prefs.minVerdict]}”, and this sight never rates that high.`}
+            </Text>
+            {canReachVerdict(followed, 'possible') && (
+              <Button
+                label="Include “Possible” sights"
+                onPress={() => alerts.updatePrefs({ minVerdict: 'possible' })}
+              />
+            )}
           </Sheet>
         )}
       </>
