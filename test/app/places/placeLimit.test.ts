@@ -1,7 +1,9 @@
 import { MAX_PLACE_COUNT } from '@earthshine/domain/places/savedPlaceApi';
+import { screen } from '@testing-library/react-native';
 import {
   createPhoneWithoutPlace,
   loadHeadlessRuntime,
+  openProfile,
   signInPhone,
 } from '../../support/app/accountActions';
 import {
@@ -9,6 +11,7 @@ import {
   CABIN,
   listServerPlaceNames,
 } from '../../support/app/placeActions';
+import { pressButton } from '../../support/app/screenActions';
 import { queryDatabase } from '../../support/app/testServer';
 import { fillAccount } from '../../support/fillAccount';
 
@@ -37,6 +40,17 @@ beforeEach(async () => {
 it('keeps a place over the limit on the phone, with the reason', () => {
   expect(saved.items).toContainEqual(EXCESS_PLACE);
   expect(saved.refusalCodes).toEqual(['place_limit']);
+});
+
+it('names the limit on Saved places', async () => {
+  await phone.launchApp();
+  await openProfile();
+
+  await pressButton('Saved places');
+
+  expect(
+    await screen.findByText(/^1 place is .* up to 500 places/),
+  ).toBeVisible();
 });
 
 it('uploads a refused place once another is deleted', async () => {

@@ -2,6 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { describeErrorCode } from '../../../utils/describeError';
+import { formatCount } from '../../../utils/formatCount';
 
 /** Says why an account's places are not syncing. */
 export const PlaceSyncBanner = observer((): ReactNode => {
@@ -14,6 +16,19 @@ export const PlaceSyncBanner = observer((): ReactNode => {
       <Banner
         icon="cloud-offline-outline"
         message="You're offline. Changes are saved on this phone and sync later."
+      />
+    );
+  }
+  const { refusalCodes } = places.saved;
+  if (refusalCodes.length > 0) {
+    return (
+      <Banner
+        icon="alert-circle-outline"
+        message={`${formatCount(refusalCodes.length, 'place is', 'places are')} saved only on this phone. ${describeErrorCode(refusalCodes[0])}`}
+        action={{
+          label: 'Retry',
+          onPress: () => places.saved.retryRefusedPlaces(),
+        }}
       />
     );
   }
