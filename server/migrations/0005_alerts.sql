@@ -30,7 +30,6 @@ CREATE TABLE alerts (
   -- Days since 1970-01-01.
   observing_day integer NOT NULL,
   season_key text,
-  score integer NOT NULL,
   kind text NOT NULL,
   fire_at timestamptz NOT NULL,
   title text NOT NULL,

@@ -3,7 +3,9 @@ import type { Alert, AlertContext, AlertWindow } from './alertTypes';
 import { isWithinCaps, listCapExpiryTimes } from './caps';
 import { listAcceptedKinds } from './eligibility';
 import { getFireTime } from './fireTime';
-import { isClearlyBetter, isRepeatOf } from './repeats';
+import { isRepeatOf } from './repeats';
+
+const MIN_SCORE_GAIN = 10;
 
 /** An eligible window with the time at which it would alert without the caps. */
 export interface TimedWindow extends AlertWindow {
@@ -73,14 +75,13 @@ function createCandidate(
   if (!kind) {
     return null;
   }
-  const { id, phenomenon, observingDay, seasonKey, score } = window;
+  const { id, phenomenon, observingDay, seasonKey } = window;
   return {
     phenomenonId: phenomenon.id,
     rarity: phenomenon.rarity,
     windowId: id,
     observingDay,
     seasonKey,
-    score,
     kind,
     fireAt: getAlertTime(window, kind, alerts, context),
     window,
@@ -97,7 +98,7 @@ function yieldsToEarlierDay(
       other.phenomenonId === phenomenonId &&
       other.kind === kind &&
       other.observingDay < observingDay &&
-      !(kind === 'windowApproaching' && isClearlyBetter(window, other)),
+      !(kind === 'windowApproaching' && window.score >= other.window.score + MIN_SCORE_GAIN),
   );
 }
 

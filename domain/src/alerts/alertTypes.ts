@@ -31,7 +31,6 @@ export interface Alert {
   windowId: string;
   observingDay: number;
   seasonKey: string | null;
-  score: number;
   kind: AlertKind;
   fireAt: number;
 }

@@ -8,16 +8,14 @@ import type { Database } from '../database/pool';
 
 const MAX_INBOX_LENGTH = 100;
 
-/** The fields that follow the forecast until the alert fires. */
-export type AlertContent = AlertText & Pick<Alert, 'score'>;
-export type AlertRecord = StoredAlert & AlertContent;
+export type AlertRecord = StoredAlert & AlertText;
 type AlertRow = Omit<AlertRecord, 'fireAt'> & { fireAt: Date };
 type InboxRow = Omit<InboxItem, 'sentAt' | 'phenomenon'> & { sentAt: Date };
 
 const ALERT_COLUMNS = `
   id, push_token AS "pushToken", phenomenon_id AS "phenomenonId", rarity,
   window_id AS "windowId", observing_day AS "observingDay", season_key AS "seasonKey",
-  score, kind, fire_at AS "fireAt", title, body, state, is_revoked AS "isRevoked"`;
+  kind, fire_at AS "fireAt", title, body, state, is_revoked AS "isRevoked"`;
 
 /** Returns the offered and scheduled alerts, ascending by time. */
 export async function selectAlertsSince(
@@ -37,12 +35,12 @@ export async function insertAlert(
   database: Database,
   userId: string,
   pushToken: string,
-  alert: Alert & AlertContent,
+  alert: Alert & AlertText,
 ): Promise<void> {
   await database.query(
     `INSERT INTO alerts (user_id, push_token, phenomenon_id, rarity, window_id,
-                         observing_day, season_key, score, kind, fire_at, title, body)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
+                         observing_day, season_key, kind, fire_at, title, body)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
     [
       userId,
       pushToken,
@@ -51,7 +49,6 @@ export async function insertAlert(
       alert.windowId,
       alert.observingDay,
       alert.seasonKey,
-      alert.score,
       alert.kind,
       new Date(alert.fireAt),
       alert.title,
@@ -60,14 +57,14 @@ export async function insertAlert(
   );
 }
 
-export async function updateAlertContent(
+export async function updateAlertText(
   database: Database,
   alertId: string,
-  { title, body, score }: AlertContent,
+  { title, body }: AlertText,
 ): Promise<void> {
   await database.query(
-    'UPDATE alerts SET title = $2, body = $3, score = $4 WHERE id = $1',
-    [alertId, title, body, score],
+    'UPDATE alerts SET title = $2, body = $3 WHERE id = $1',
+    [alertId, title, body],
   );
 }
 

@@ -4,7 +4,10 @@ import type {
 } from '@earthshine/domain/alerts/alertApi';
 import { isPending, planAlerts } from '@earthshine/domain/alerts/alertPlan';
 import { isAlertDevice } from '@earthshine/domain/alerts/alertPrefs';
-import { createAlertText } from '@earthshine/domain/alerts/alertText';
+import {
+  type AlertText,
+  createAlertText,
+} from '@earthshine/domain/alerts/alertText';
 import type { Alert, AlertContext } from '@earthshine/domain/alerts/alertTypes';
 import { MAX_OCCURRENCE_DAY_COUNT } from '@earthshine/domain/alerts/rareOccurrence';
 import { Formatter } from '@earthshine/domain/format/Formatter';
@@ -18,13 +21,12 @@ import type { AppDependencies } from '../dependencies';
 import { getTimeZoneRules } from '../places/timeZoneRules';
 import { type AlertForecast, computeAlertForecast } from './alertForecast';
 import {
-  type AlertContent,
   type AlertRecord,
   applyDeliveryReport,
   insertAlert,
   revokeAlert,
   selectAlertsSince,
-  updateAlertContent,
+  updateAlertText,
 } from './alertQueries';
 import { selectFollows } from './followQueries';
 import { selectPrefs } from './prefsQueries';
@@ -60,7 +62,7 @@ async function loadContext(
 function describeAlert(
   { request, context, forecast }: Sync,
   { kind, windowId, fireAt }: Alert,
-): AlertContent {
+): AlertText {
   const formatter = new Formatter({
     now: fireAt,
     units: request.units,
@@ -71,14 +73,15 @@ function describeAlert(
     },
     timeZoneRules: null,
   });
-  const item = forecast.itemsByWindowId.get(windowId)!;
-  return {
-    ...createAlertText(kind, item, forecast.freshness, formatter),
-    score: item.window.score,
-  };
+  return createAlertText(
+    kind,
+    forecast.itemsByWindowId.get(windowId)!,
+    forecast.freshness,
+    formatter,
+  );
 }
 
-/** Revokes and offers alerts, and updates the content of those that stay. */
+/** Revokes and offers alerts, and updates the text of those that stay. */
 async function applyPlan(sync: Sync, alerts: AlertRecord[]): Promise<void> {
   const { database, userId, request, context, forecast } = sync;
   const { revokedIds, newAlerts } = planAlerts(
@@ -90,7 +93,7 @@ async function applyPlan(sync: Sync, alerts: AlertRecord[]): Promise<void> {
     if (revokedIds.includes(alert.id)) {
       await revokeAlert(database, alert.id);
     } else if (alert.fireAt > context.now && !alert.isRevoked) {
-      await updateAlertContent(database, alert.id, describeAlert(sync, alert));
+      await updateAlertText(database, alert.id, describeAlert(sync, alert));
     }
   }
   for (const alert of newAlerts) {

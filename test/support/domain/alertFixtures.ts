@@ -46,7 +46,6 @@ export function createAlert(window, kind = 'windowApproaching', fields = {}) {
     windowId: window.id,
     observingDay: window.observingDay,
     seasonKey: window.seasonKey,
-    score: window.score,
     kind,
     fireAt: window.start - 2 * HOUR_MS,
     state: 'scheduled',
