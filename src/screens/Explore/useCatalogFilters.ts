@@ -1,7 +1,6 @@
 import { roundRadiusKm } from '@earthshine/domain/geo/radius';
 import { MAX_SEARCH_LENGTH } from '@earthshine/domain/places/placesApi';
-import { reaction } from 'mobx';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { type CatalogFilters, EMPTY_FILTERS } from '../../utils/catalogFilters';
@@ -21,7 +20,7 @@ interface CatalogFilterState {
 
 /** Call it in an `observer`. */
 export function useCatalogFilters(): CatalogFilterState {
-  const { session, preferences } = useRuntime();
+  const { preferences } = useRuntime();
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [inputText, setInputText] = useState('');
   const [isTyping, setTyping] = useState(false);
@@ -30,20 +29,6 @@ export function useCatalogFilters(): CatalogFilterState {
       setFilters((current) => ({ ...current, text }));
     }
   }, SEARCH_DELAY_MS);
-
-  // `filters.place` can be a saved place of the account that signs out.
-  useEffect(
-    () =>
-      reaction(
-        () => session.accountId,
-        (accountId) => {
-          if (accountId === null) {
-            setFilters((current) => ({ ...current, place: null }));
-          }
-        },
-      ),
-    [session],
-  );
 
   const finishTyping = (): void => {
     submitText.flush();
