@@ -49,7 +49,7 @@ const SYNONYMS_BY_FAMILY: Partial<Record<Family, string>> = {
   elephant: 'mammals',
   plainsHerd: 'mammals',
   primate: 'mammals',
-  turtle: 'reptiles',
+  turtle: 'sea reptiles',
   cicada: 'insects',
   lava: 'volcano eruption',
   mudVolcano: 'geothermal',
