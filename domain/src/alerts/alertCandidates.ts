@@ -98,7 +98,10 @@ function yieldsToEarlierDay(
       other.phenomenonId === phenomenonId &&
       other.kind === kind &&
       other.observingDay < observingDay &&
-      !(kind === 'windowApproaching' && window.score >= other.window.score + MIN_SCORE_GAIN),
+      !(
+        kind === 'windowApproaching' &&
+        window.score >= other.window.score + MIN_SCORE_GAIN
+      ),
   );
 }
 
