@@ -41,7 +41,7 @@ export async function createUserWithEveryRecord(fixture) {
 export async function dumpTables({ server }) {
   const { pool } = server.dependencies;
   const { rows: tables } = await pool.query(
-    'SELECT relid::regclass::text AS name FROM pg_stat_user_tables',
+    'SELECT relid::regclass::text AS name FROM pg_stat_user_tables ORDER BY 1',
   );
   const rowsByTable = {};
   for (const { name } of tables) {
