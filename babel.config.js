@@ -1,3 +1,9 @@
+const PRESET = 'module:@react-native/babel-preset';
+
+function isRelativeImport(specifier) {
+  return specifier.startsWith('.');
+}
+
 function checkReleaseApiUrl(apiUrl = '') {
   if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
     throw new Error(
@@ -8,11 +14,12 @@ function checkReleaseApiUrl(apiUrl = '') {
 
 module.exports = (api) => {
   const apiUrl = api.cache.using(() => process.env.EARTHSHINE_API_URL);
+  const isTest = api.env('test');
   if (api.env('production')) {
     checkReleaseApiUrl(apiUrl);
   }
   return {
-    presets: ['module:@react-native/babel-preset'],
+    presets: [PRESET],
     plugins: [
       // zod uses `export * as`.
       '@babel/plugin-transform-export-namespace-from',
@@ -24,6 +31,11 @@ module.exports = (api) => {
         test: (filePath) =>
           filePath === require.resolve('./src/adapters/core/apiUrl.ts'),
         plugins: ['transform-inline-environment-variables'],
+      },
+      {
+        // Jest then transforms only the library modules that the app uses.
+        test: (filePath) => isTest && filePath.includes('node_modules'),
+        presets: [[PRESET, { lazyImportExportTransform: isRelativeImport }]],
       },
     ],
   };
