@@ -1,4 +1,4 @@
-import { getLength, type Vector3 } from '../../astronomy/vector';
+import { getDotProduct, getLength, type Vector3 } from '../../astronomy/vector';
 import type { Sphere } from '../boundingSphere';
 import { getFocalLength, type Size } from '../fieldOfView';
 import type { ViewAxes } from '../orientation/viewAxes';
@@ -104,6 +104,11 @@ export class Projection {
       Math.abs(x * up.x + y * up.y + z * up.z) - ySlope * depth <=
         radius * Math.sqrt(1 + ySlope * ySlope)
     );
+  }
+
+  /** Returns true when part of a sphere lies behind the near plane. */
+  crossesNearPlane({ center, radius }: Sphere): boolean {
+    return getDotProduct(center, this.axes.forward) < radius + NEAR_PLANE_DEPTH;
   }
 
   /** Returns the vector of depth 1 that projects to `point`. */

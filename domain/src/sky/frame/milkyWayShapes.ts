@@ -40,7 +40,7 @@ function formatRing(
   if (height < radius) {
     visibleVertices = clipPolygon(visibleVertices, zenith);
   }
-  if (getDotProduct(center, forward) < radius + NEAR_PLANE_DEPTH) {
+  if (projection.crossesNearPlane(bounds)) {
     visibleVertices = clipPolygon(visibleVertices, forward, NEAR_PLANE_DEPTH);
   }
   return formatPolygon(

@@ -25,6 +25,30 @@ export function hasOverlap(first: Rectangle, second: Rectangle): boolean {
   );
 }
 
+/** Returns true when both ends of `line` lie beyond the same edge of the rectangle. */
+export function isLineBeyondEdge(
+  { start, end }: Line,
+  { left, top, right, bottom }: Rectangle,
+): boolean {
+  return (
+    (start.y < top && end.y < top) ||
+    (start.y > bottom && end.y > bottom) ||
+    (start.x < left && end.x < left) ||
+    (start.x > right && end.x > right)
+  );
+}
+
+export function getBoundingRectangle(points: Point[]): Rectangle {
+  const xValues = points.map(({ x }) => x);
+  const yValues = points.map(({ y }) => y);
+  return {
+    left: Math.min(...xValues),
+    top: Math.min(...yValues),
+    right: Math.max(...xValues),
+    bottom: Math.max(...yValues),
+  };
+}
+
 export function createSquare({ x, y }: Point, halfSize: number): Rectangle {
   return {
     left: x - halfSize,

@@ -3,7 +3,12 @@ import type { ConstellationFigure } from '../skyScene';
 import type { StarGroup } from '../starGroups';
 import type { Line, Rectangle, SkyShape } from './frameTypes';
 import { NEAR_PLANE_DEPTH, type Projection } from './Projection';
-import { hasOverlap, subtractRectangle } from './rectangle';
+import {
+  getBoundingRectangle,
+  hasOverlap,
+  isLineBeyondEdge,
+  subtractRectangle,
+} from './rectangle';
 import { formatDot, formatLine } from './svgPath';
 
 export function buildStarShape(
@@ -17,36 +22,33 @@ export function buildStarShape(
   return { id, paint: color, path, strokeWidth: diameter };
 }
 
-function formatSegment(
-  segment: Segment,
+function formatFigure(
+  { segments, bounds }: ConstellationFigure,
   labelAreas: Rectangle[],
   projection: Projection,
 ): string {
-  const front = clipSegment(segment, projection.axes.forward, NEAR_PLANE_DEPTH);
-  if (!front) {
-    return '';
-  }
-  const start = projection.projectDirection(front.start);
-  const end = projection.projectDirection(front.end);
-  const left = Math.min(start.x, end.x);
-  const top = Math.min(start.y, end.y);
-  const right = Math.max(start.x, end.x);
-  const bottom = Math.max(start.y, end.y);
-  if (!hasOverlap({ left, top, right, bottom }, projection.bounds)) {
-    return '';
-  }
-  let lines: Line[] = [{ start, end }];
-  // This runs thousands of times per frame, so it uses no iterator and inlines `hasOverlap`.
-  for (let index = 0; index < labelAreas.length; index += 1) {
-    const area = labelAreas[index];
-    if (
-      top < area.bottom &&
-      area.top < bottom &&
-      left < area.right &&
-      area.left < right
-    ) {
-      lines = lines.flatMap((line) => subtractRectangle(line, area));
-    }
+  const frontSegments = projection.crossesNearPlane(bounds)
+    ? segments.flatMap(
+        (segment) =>
+          clipSegment(segment, projection.axes.forward, NEAR_PLANE_DEPTH) ?? [],
+      )
+    : segments;
+  const starts = projection.projectDirections(
+    frontSegments.map(({ start }) => start),
+  );
+  const ends = projection.projectDirections(
+    frontSegments.map(({ end }) => end),
+  );
+  const figureArea = getBoundingRectangle([...starts, ...ends]);
+  let lines = starts
+    .map((start, index): Line => ({ start, end: ends[index] }))
+    .filter((line) => !isLineBeyondEdge(line, projection.bounds));
+  for (const area of labelAreas.filter((labelArea) =>
+    hasOverlap(labelArea, figureArea),
+  )) {
+    lines = lines.flatMap((line) =>
+      isLineBeyondEdge(line, area) ? line : subtractRectangle(line, area),
+    );
   }
   return lines.map(formatLine).join('');
 }
@@ -62,8 +64,7 @@ export function buildConstellationShape(
     paint: 'constellation',
     path: figures
       .filter(({ bounds }) => projection.intersectsSphere(bounds))
-      .flatMap(({ segments }) => segments)
-      .map((segment) => formatSegment(segment, labelAreas, projection))
+      .map((figure) => formatFigure(figure, labelAreas, projection))
       .join(''),
     strokeWidth: 1,
   };
