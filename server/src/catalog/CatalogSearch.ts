@@ -132,15 +132,19 @@ export class CatalogSearch {
     const queryFilters = this.getFilters(query);
     const text = this.parseText(q, queryFilters);
     const queryCriteria = createCriteria(queryFilters, queryFilters.sites, now);
-    const textCriteria = createCriteria(
-      text.filters,
-      text.filters.sites ?? text.territorySites,
-      now,
-    );
-
     const terms = listQueryWords(q).map(toSearchTerm);
+    const hasText = terms.length > 0;
+    const textCriteria = hasText
+      ? createCriteria(
+          text.filters,
+          text.filters.sites ?? text.territorySites,
+          now,
+        )
+      : queryCriteria;
+
     const hasSubject = text.subjectWords.length > 0;
     const isWholeName = ({ name }: Phenomenon): boolean =>
+      hasText &&
       terms.length === listTerms(name).length &&
       terms.every((term) => listTerms(name).includes(term));
     const isNamed = (phenomenon: Phenomenon): boolean =>

@@ -1,5 +1,6 @@
 import type { Phenomenon, Site } from '@earthshine/domain/catalog/phenomenon';
-import MiniSearch, { type Query, type SearchResult } from 'minisearch';
+import { memoizeFunction } from '@earthshine/domain/utils/memoize';
+import MiniSearch, { type Query } from 'minisearch';
 import { listCountrySearchNames } from '../places/countryNames';
 import {
   getFamilyKeywords,
@@ -26,6 +27,12 @@ interface IndexedSubject {
   phenomenon: Phenomenon;
   site?: Site;
   topic?: string;
+}
+
+interface SearchHit {
+  subject: IndexedSubject;
+  /** The fields in which the word matches. */
+  fields: string[];
 }
 
 interface WordMatch {
@@ -125,13 +132,17 @@ function selectSites(sites: Site[], wordMatches: WordMatch[]): Site[] {
   return matchingSites.filter((site) => countOwnWords(site) === maxWordCount);
 }
 
-function listMatchedFields({ match }: SearchResult): string[] {
-  return Object.values(match).flat();
-}
-
-function getRelevance(result: SearchResult): number {
-  return Math.max(
-    ...listMatchedFields(result).map((field) => RELEVANCE_BY_FIELD[field]),
+/** Omits a site whose name only repeats the entry's, so that "bluebells" does not select "Kinclaven Bluebell Wood" over the other woods. */
+function omitRepeatedNames(hits: SearchHit[]): SearchHit[] {
+  const namedPhenomena = new Set(
+    hits
+      .filter(({ fields }) => fields.includes('name'))
+      .map(({ subject }) => subject.phenomenon),
+  );
+  return hits.filter(
+    ({ subject, fields }) =>
+      !namedPhenomena.has(subject.phenomenon) ||
+      fields.some((field) => field !== 'site'),
   );
 }
 
@@ -143,6 +154,10 @@ export class TextIndex {
     tokenize: listSearchWords,
     processTerm: toSearchTerm,
   });
+  /** One search matches each of its words several times. */
+  private readonly matchWord = memoizeFunction(50, (word: string) =>
+    this.computeWordMatches(word),
+  );
 
   constructor(
     private readonly phenomena: Phenomenon[],
@@ -216,11 +231,15 @@ export class TextIndex {
     return [words[entryCounts.indexOf(Math.min(...entryCounts))]];
   }
 
-  private matchWord(word: string): Map<Phenomenon, WordMatch> {
+  private computeWordMatches(word: string): Map<Phenomenon, WordMatch> {
     const matches = new Map<Phenomenon, WordMatch>();
-    for (const result of this.omitRepeatedNames(this.searchWord(word))) {
-      const { phenomenon, site } = this.subjects[result.id];
-      const relevance = getRelevance(result);
+    for (const { subject, fields } of omitRepeatedNames(
+      this.searchWord(word),
+    )) {
+      const { phenomenon, site } = subject;
+      const relevance = Math.max(
+        ...fields.map((field) => RELEVANCE_BY_FIELD[field]),
+      );
       const match = matches.get(phenomenon) ?? {
         entryRelevance: 0,
         relevanceBySite: new Map(),
@@ -235,26 +254,15 @@ export class TextIndex {
     return matches;
   }
 
-  /** Omits a site whose name only repeats the entry's, so that "bluebells" does not select "Kinclaven Bluebell Wood" over the other woods. */
-  private omitRepeatedNames(results: SearchResult[]): SearchResult[] {
-    const namedPhenomena = new Set(
-      results
-        .filter((result) => listMatchedFields(result).includes('name'))
-        .map(({ id }) => this.subjects[id].phenomenon),
-    );
-    return results.filter(
-      (result) =>
-        !namedPhenomena.has(this.subjects[result.id].phenomenon) ||
-        listMatchedFields(result).some((field) => field !== 'site'),
-    );
-  }
-
   /** Uses the strictest query that has results, so that "Iceland" does not find Ireland. */
-  private searchWord(word: string): SearchResult[] {
+  private searchWord(word: string): SearchHit[] {
     for (const query of listWordQueries(word)) {
       const results = this.index.search(query);
       if (results.length > 0) {
-        return results;
+        return results.map(({ id, match }) => ({
+          subject: this.subjects[id],
+          fields: Object.values(match).flat(),
+        }));
       }
     }
     return [];

@@ -107,6 +107,7 @@ export function findNamedTerritory(
 ): { name: string; sites: Site[] } | undefined {
   const paddedText = ` ${normalizeText(text)} `;
   return territories
+    .filter(({ names }) => names.some((name) => paddedText.includes(name)))
     .flatMap(({ names, sites }) =>
       names
         .filter((name) => paddedText.includes(` ${name} `))

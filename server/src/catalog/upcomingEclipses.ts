@@ -10,6 +10,7 @@ import {
 import { SkySnapshot } from '@earthshine/domain/astronomy/SkySnapshot';
 import {
   getAngleDeg,
+  getDotProduct,
   subtractVectors,
 } from '@earthshine/domain/astronomy/vector';
 import { getLocalMonth } from '@earthshine/domain/forecast/observingDay';
@@ -90,7 +91,7 @@ function getMinSeparationDeg(
   const frame = createObserverFrame(position);
   return Math.min(
     ...snapshots
-      .filter(({ sun }) => getAltitudeDeg(frame, sun) > 0)
+      .filter(({ sun }) => getDotProduct(sun, frame.up) > 0)
       .map(({ sun, moon }) =>
         getAngleDeg(sun, subtractVectors(moon, frame.position)),
       ),
