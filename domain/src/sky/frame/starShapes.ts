@@ -1,4 +1,4 @@
-import { clipSegment, type Segment } from '../clipping';
+import { clipSegment } from '../clipping';
 import type { ConstellationFigure } from '../skyScene';
 import type { StarGroup } from '../starGroups';
 import type { Line, Rectangle, SkyShape } from './frameTypes';
