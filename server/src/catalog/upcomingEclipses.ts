@@ -41,7 +41,8 @@ export interface UpcomingEclipse {
 
 interface SolarEclipseTrack {
   newMoonTime: number;
-  snapshots: SkySnapshot[];
+  /** Cached, because a country's search asks for each of its sites. */
+  getSeparationDeg(lat: number, lon: number): number;
 }
 
 function listEventTimes(
@@ -79,7 +80,12 @@ const listSolarEclipseTracks = memoizeFunction(
         const snapshots = splitInterval(interval, SNAPSHOT_STEP_MS).map(
           (step) => new SkySnapshot(step.start),
         );
-        return { newMoonTime, snapshots };
+        const getSeparationDeg = memoizeFunction(
+          5000,
+          (lat: number, lon: number) =>
+            getMinSeparationDeg(snapshots, { lat, lon }),
+        );
+        return { newMoonTime, getSeparationDeg };
       }),
 );
 
@@ -116,14 +122,14 @@ function toUpcomingEclipse(
 }
 
 function locateSolarEclipse(
-  { newMoonTime, snapshots }: SolarEclipseTrack,
+  { newMoonTime, getSeparationDeg }: SolarEclipseTrack,
   positions: Coordinates[],
 ): UpcomingEclipse | null {
   const searchStart = floorTime(newMoonTime - DAY_MS, DAY_MS);
   const candidates = positions
     .map((position) => ({
       position,
-      separationDeg: getMinSeparationDeg(snapshots, position),
+      separationDeg: getSeparationDeg(position.lat, position.lon),
     }))
     .filter(({ separationDeg }) => separationDeg < MAX_LOCAL_SEPARATION_DEG)
     .sort((first, second) => first.separationDeg - second.separationDeg)
