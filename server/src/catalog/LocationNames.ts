@@ -10,6 +10,7 @@ import type { TextIndex } from './TextIndex';
 import { groupByWorldRegion } from './worldRegions';
 
 const MIN_TOWN_POPULATION = 30_000;
+const MIN_CITY_POPULATION = 1_000_000;
 
 /** Exactly one of `sites`, from south to north, and `position` is set. */
 interface NamedLocation {
@@ -36,6 +37,10 @@ export class LocationNames {
       .reverse()
       .map(({ name, lat, lon }) => [normalizeText(name), { lat, lon }]),
   );
+  /** These always mean the city, also when a region or a distant site has the name. */
+  private readonly cityNames = new Set(
+    listTowns(MIN_CITY_POPULATION).map(({ name }) => normalizeText(name)),
+  );
 
   constructor(
     sites: Site[],
@@ -48,8 +53,10 @@ export class LocationNames {
 
   /** Ignores a phrase that is part of `territoryName`, as Africa is of South Africa. */
   findLocation(words: string[], territoryName: string): NamedLocation | null {
-    const phrases = listPhrases(words).filter(
-      (phrase) => !territoryName.includes(phrase),
+    const phrases = listPhrases(words).filter((phrase) =>
+      phrase === territoryName
+        ? this.cityNames.has(phrase)
+        : !territoryName.includes(phrase),
     );
     for (const phrase of phrases) {
       const sites = this.sitesByWorldRegion.get(phrase) ?? null;
@@ -66,6 +73,9 @@ export class LocationNames {
     const position = this.positionsByTown.get(name);
     if (!position) {
       return null;
+    }
+    if (this.cityNames.has(name)) {
+      return position;
     }
     const mentions = this.textIndex.listMentions(name);
     const nearbyMentions = mentions.filter(({ sites }) =>

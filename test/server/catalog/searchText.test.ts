@@ -78,6 +78,17 @@ it('reads a town as the area around it', async () => {
   );
 });
 
+it('reads London as the city, although sites elsewhere have the name', async () => {
+  const items = await searchItems({ q: 'London May' });
+
+  assert.ok(items.length > 0);
+  assert.ok(
+    items.every(
+      ({ sites, distanceKm }) => sites.length === 0 || distanceKm > 0,
+    ),
+  );
+});
+
 it('does not read Jupiter as the town in Florida', async () => {
   const items = await searchItems({ q: 'Jupiter' });
 
