@@ -18,12 +18,11 @@ export function createServerFixture(replacements = {}, environment = {}) {
       conditions.setOverrides({ ...conditions.overrides, ...changes });
     },
   };
-  const startup = startTemporaryServer(replacements, environment);
   beforeEach(async () => {
-    fixture.server = await startup;
+    fixture.server ??= await startTemporaryServer(replacements, environment);
     fixture.api = supertest(fixture.server.url);
     fixture.server.conditions.setOverrides({ now: DEFAULT_NOW });
   });
-  after(async () => (await startup).stop());
+  after(() => fixture.server?.stop());
   return fixture;
 }
