@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import {
   pressButton,
   pressControl,
@@ -14,8 +14,11 @@ export async function launchExplore(position = TROMSO) {
   return phone;
 }
 
-export async function findResult(name) {
-  return within(await screen.findByTestId('result-list')).findByText(name);
+/** Queries the list on each attempt, because a new search replaces it. */
+export function findResult(name) {
+  return waitFor(() =>
+    within(screen.getByTestId('result-list')).getByText(name),
+  );
 }
 
 export function openResult(name) {
