@@ -3,16 +3,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
-import { createTemporaryDeployment } from '../../../dev/server/temporaryDeployment';
-import { getSessionError } from '../../support/server/accountActions';
+import { createTemporaryDeployment } from '../../dev/server/temporaryDeployment';
+import { getSessionError } from '../support/server/accountActions';
 import {
   addEntryWithPhoto,
   fetchJournal,
   postPhoto,
   waitForFileDeletion,
-} from '../../support/server/journalActions';
-import { backUpUser, waitForTombstone } from '../../support/server/userBackup';
-import { waitUntil } from '../../support/weather/waitUntil';
+} from '../support/server/journalActions';
+import { backUpUser, waitForTombstone } from '../support/server/userBackup';
+import { waitUntil } from '../support/weather/waitUntil';
 import {
   describeDatabaseOutage,
   describePhotoOutage,

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { it } from 'node:test';
-import { ProductionProcess } from '../../../dev/server/ProductionProcess';
-import { createTemporaryStorage } from '../../../dev/server/temporaryStorage';
-import { migrateDatabase } from '../../../server/src/database/migrate';
-import { createPool } from '../../../server/src/database/pool';
-import { startHttpServer } from '../../../server/src/http/httpServer';
-import { createLogger } from '../../../server/src/logger';
-import { claimPhotoDirectory } from '../../../server/src/photos/claimPhotoDirectory';
+import { ProductionProcess } from '../../dev/server/ProductionProcess';
+import { createTemporaryStorage } from '../../dev/server/temporaryStorage';
+import { migrateDatabase } from '../../server/src/database/migrate';
+import { createPool } from '../../server/src/database/pool';
+import { startHttpServer } from '../../server/src/http/httpServer';
+import { createLogger } from '../../server/src/logger';
+import { claimPhotoDirectory } from '../../server/src/photos/claimPhotoDirectory';
 import { startDatabaseProxy } from './proxies';
 import { startStalledServer } from './stalledServer';
 

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { rename, rm } from 'node:fs/promises';
 import { describe, it } from 'node:test';
-import { SoftwareAuthenticator } from '../../fakes/SoftwareAuthenticator';
+import { SoftwareAuthenticator } from '../fakes/SoftwareAuthenticator';
 import {
   createCredential,
   createEmail,
-} from '../../support/server/accountActions';
+} from '../support/server/accountActions';
 import {
   addEntry,
   addEntryWithPhoto,
@@ -14,8 +14,8 @@ import {
   postPhoto,
   putEntry,
   waitForFileDeletion,
-} from '../../support/server/journalActions';
-import { waitUntil } from '../../support/weather/waitUntil';
+} from '../support/server/journalActions';
+import { waitUntil } from '../support/weather/waitUntil';
 import { lockTable } from './tableLock';
 
 async function runDuringOutage(service, runOperation) {

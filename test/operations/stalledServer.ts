@@ -1,5 +1,5 @@
-import { startHttpServer } from '../../../server/src/http/httpServer';
-import { waitUntil } from '../../support/weather/waitUntil';
+import { startHttpServer } from '../../server/src/http/httpServer';
+import { waitUntil } from '../support/weather/waitUntil';
 
 /** Starts a loopback HTTP server that leaves each request for the test to answer. */
 export async function startStalledServer() {

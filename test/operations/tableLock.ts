@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { waitUntil } from '../../support/weather/waitUntil';
+import { waitUntil } from '../support/weather/waitUntil';
 
 /** Blocks writes to `table`, which holds a request in the middle of its transaction. */
 export async function lockTable(databaseUrl, table) {

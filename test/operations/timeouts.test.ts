@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { createTemporaryDatabase } from '../../../dev/database/localDatabase';
-import { isConnectionError } from '../../../server/src/database/connectionErrors';
-import { createPool, runTransaction } from '../../../server/src/database/pool';
-import { createLogger } from '../../../server/src/logger';
+import { createTemporaryDatabase } from '../../dev/database/localDatabase';
+import { isConnectionError } from '../../server/src/database/connectionErrors';
+import { createPool, runTransaction } from '../../server/src/database/pool';
+import { createLogger } from '../../server/src/logger';
 import { startStalledServer } from './stalledServer';
 
 it('closes the connection of a transaction that gets no answer', async (context) => {
