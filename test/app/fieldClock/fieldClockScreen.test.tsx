@@ -1,4 +1,9 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import {
+  fireEventAsync,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import {
   pressButton,
   pressControl,
@@ -129,10 +134,13 @@ describe('timeline', () => {
     await typeText('Town or city', 'nairobi');
     await pressButton(/^Nairobi, /);
 
-    const content = within(await screen.findByTestId('field-clock'));
-    expect(
-      await content.findByText('Times are local to Nairobi (UTC+3).'),
-    ).toBeVisible();
+    await waitFor(() =>
+      expect(
+        within(screen.getByTestId('field-clock')).getByText(
+          'Times are local to Nairobi (UTC+3).',
+        ),
+      ).toBeVisible(),
+    );
   });
 });
 
