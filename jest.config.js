@@ -9,6 +9,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/app/setup.ts'],
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@gorhom|mobx|uuid|supercluster|kdbush|react-error-boundary|standard-navigation))',
+    '/lib/commonjs/',
   ],
   maxWorkers: 2,
   testTimeout: 60_000,
