@@ -1,5 +1,5 @@
 import { MAX_SEARCH_LENGTH } from '@earthshine/domain/places/placesApi';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -39,8 +39,6 @@ export const ExploreScreen = observer((): ReactNode => {
   const navigation = useNavigation();
   const [editor, setEditor] = useState<Editor | null>(null);
   const [isMapShown, setMapShown] = useState(false);
-  // The picker intercepts Android's back button, so it must not stay mounted behind another tab.
-  const isFocused = useIsFocused();
 
   const clearFilters = (): void => updateFilters(EMPTY_FILTERS);
   const openEditor = (name: Editor): void => {
@@ -52,7 +50,7 @@ export const ExploreScreen = observer((): ReactNode => {
     setEditor(null);
   };
 
-  if (editor === 'placePicker' && isFocused) {
+  if (editor === 'placePicker') {
     return (
       <PlacePicker
         onSelect={(place) => closeEditor({ place, territory: null })}

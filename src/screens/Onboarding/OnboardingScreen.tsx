@@ -1,25 +1,21 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { useServices } from '../../services/AppServices';
 import { LocationStep } from './components/LocationStep';
 import { NotificationStep } from './components/NotificationStep';
 import { OnboardingStep } from './components/OnboardingStep';
 
 export function OnboardingScreen(): ReactNode {
   const { preferences } = useRuntime();
-  const { system } = useServices();
   const [step, setStep] = useState<'welcome' | 'location' | 'notifications'>(
     'welcome',
   );
 
-  useEffect(() => {
-    if (step !== 'welcome') {
-      return system.interceptBackButton(() =>
-        setStep(step === 'notifications' ? 'location' : 'welcome'),
-      );
-    }
-  }, [step, system]);
+  useBackButton(
+    () => setStep(step === 'notifications' ? 'location' : 'welcome'),
+    step !== 'welcome',
+  );
 
   if (step === 'location') {
     return <LocationStep onDone={() => setStep('notifications')} />;

@@ -1,9 +1,9 @@
 import type { Territory } from '@earthshine/domain/catalog/searchApi';
 import type { NamedPlace } from '@earthshine/domain/places/namedPlace';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Page } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
-import { useServices } from '../../services/AppServices';
+import { useBackButton } from '../../hooks/useBackButton';
 import { MapPointPicker } from './components/MapPointPicker';
 import { PlaceSearch } from './components/PlaceSearch';
 
@@ -23,11 +23,10 @@ export function PlacePicker({
   onSelectTerritory,
   onBack,
 }: Props): ReactNode {
-  const { system } = useServices();
   const [isMapShown, setMapShown] = useState(false);
   const [searchText, setSearchText] = useState('');
   const goBack = (): void => (isMapShown ? setMapShown(false) : onBack());
-  useEffect(() => system.interceptBackButton(goBack));
+  useBackButton(goBack);
 
   return (
     <Page>

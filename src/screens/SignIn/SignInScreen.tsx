@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Page, PageScrollView } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { SignInReason, StackScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/AppServices';
 import { CodeStep } from './components/CodeStep';
@@ -20,16 +21,12 @@ export function SignInScreen({
   route,
   navigation,
 }: StackScreenProps<'SignIn'>): ReactNode {
-  const { passkeys, system } = useServices();
+  const { passkeys } = useServices();
   const [email, setEmail] = useState(route.params?.email ?? '');
   const [step, setStep] = useState<'method' | 'code' | 'passkey'>('method');
   const reason = route.params?.reason;
 
-  useEffect(() => {
-    if (step === 'code') {
-      return system.interceptBackButton(() => setStep('method'));
-    }
-  }, [step, system]);
+  useBackButton(() => setStep('method'), step === 'code');
 
   return (
     <Page>

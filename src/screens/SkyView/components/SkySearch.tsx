@@ -4,20 +4,14 @@ import {
   searchSkyTargets,
   type SkyTarget,
 } from '@earthshine/domain/sky/skyTargets';
-import { useFocusEffect } from '@react-navigation/native';
-import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { Page, usePageContentStyle } from '../../../components/Page';
 import { PageHeader } from '../../../components/PageHeader';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
-import { useServices } from '../../../services/AppServices';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { SPACING } from '../../../theme/metrics';
 import { describeKind } from '../skyText';
 
@@ -40,12 +34,9 @@ function listTargets(searchText: string, sky: LocalSky): SkyTarget[] {
 }
 
 export function SkySearch({ sky, onSelect, onClose }: Props): ReactNode {
-  const { system } = useServices();
   const contentStyle = usePageContentStyle();
   const [searchText, setSearchText] = useState('');
-  useFocusEffect(
-    useCallback(() => system.interceptBackButton(onClose), [system, onClose]),
-  );
+  useBackButton(onClose);
 
   function renderTarget({ item }: { item: SkyTarget }): ReactElement {
     const { azimuthDeg, altitudeDeg } = sky.getPosition(item);
