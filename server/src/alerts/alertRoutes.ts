@@ -10,6 +10,7 @@ import {
   phenomenonSummarySchema,
 } from '@earthshine/domain/catalog/catalogApi';
 import { toIsoTime } from '@earthshine/domain/time/isoTime';
+import { memoizeFunction } from '@earthshine/domain/utils/memoize';
 import { Router } from 'express';
 import { requireSession, runUserTransaction } from '../auth/sessions';
 import { type Catalog, requirePhenomenon } from '../catalog/catalog';
@@ -40,6 +41,10 @@ function addPhenomena<Row extends { phenomenonId: string }>(
 export function createAlertRouter(dependencies: AppDependencies): Router {
   const { pool, clock, catalog } = dependencies;
   const router = Router();
+  const getCachedBestVerdict = memoizeFunction(
+    catalog.phenomena.length,
+    (phenomenonId: string) => getBestVerdict(phenomenonId, catalog.phenomena),
+  );
 
   router.get('/prefs', async (request, response) => {
     const { userId } = await requireSession(dependencies, request);
@@ -69,7 +74,7 @@ export function createAlertRouter(dependencies: AppDependencies): Router {
     const follows = await selectFollows(pool, userId);
     const items = addPhenomena(catalog, follows).map((follow) => ({
       ...follow,
-      bestVerdict: getBestVerdict(follow.phenomenonId, catalog.phenomena),
+      bestVerdict: getCachedBestVerdict(follow.phenomenonId),
     }));
     response.json({ items });
   });
