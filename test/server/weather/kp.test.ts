@@ -13,9 +13,6 @@ import { checkProperty } from '../../support/checkProperty';
 import { createImportFixture } from '../../support/weather/importFixture';
 import { waitUntil } from '../../support/weather/waitUntil';
 
-// Shows a parser that reads times as local.
-process.env.TZ = 'America/Chicago';
-
 const fixture = createImportFixture();
 const TIME_TAG = '2024-05-10T21:00:00';
 const START = Date.parse(`${TIME_TAG}Z`);
@@ -68,6 +65,16 @@ for (const [name, rows] of [
     ]);
   });
 }
+
+it('reads a time without an offset as UTC in any local time zone', (context) => {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  context.after(() => {
+    process.env.TZ = timeZone;
+  });
+  process.env.TZ = 'America/Chicago';
+
+  assert.equal(parseKpIntervals(createContent(3))[0].start, START);
+});
 
 it('parses any series of valid values into time order', () =>
   checkProperty(
