@@ -163,7 +163,7 @@ describe('a repeated SIGTERM during a keep-alive request and stalled downloads',
     it(`interrupts the ${importName} import`, () => {
       assert.ok(
         server.process.logMessages.includes(
-          `${importName} import failed: interrupted by shutdown`,
+          `${importName} import interrupted by shutdown`,
         ),
       );
     });

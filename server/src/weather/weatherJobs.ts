@@ -1,9 +1,22 @@
+import type { Logger } from 'pino';
 import type { AppDependencies } from '../dependencies';
 import type { JobDefinition } from '../jobs/runJobs';
 import { runImporterProcess } from './import/importerProcess';
 import { importKp } from './kp/importKp';
 
-// Each task logs its own failure: a rejected task would be logged again, with a stack trace.
+/** Each task logs its own failure: a rejected task would be logged again, with a stack trace. */
+function logImportFailure(
+  logger: Logger,
+  inputName: 'Weather' | 'Kp',
+  error: unknown,
+  shutdownSignal: AbortSignal,
+): void {
+  if (shutdownSignal.aborted) {
+    logger.info(`${inputName} import interrupted by shutdown`);
+  } else {
+    logger.error(`${inputName} import failed: ${(error as Error).message}`);
+  }
+}
 
 function createWeatherJob(
   { settings, clock, logger }: AppDependencies,
@@ -26,7 +39,7 @@ function createWeatherJob(
         );
         logger.info({ peakMemoryMb }, summary);
       } catch (error) {
-        logger.error(`Weather import failed: ${(error as Error).message}`);
+        logImportFailure(logger, 'Weather', error, abortSignal);
       }
     },
   };
@@ -44,10 +57,7 @@ function createKpJob(
       try {
         logger.info(await importKp(pool, source, clock.getTime(), abortSignal));
       } catch (error) {
-        const reason = abortSignal.aborted
-          ? 'interrupted by shutdown'
-          : (error as Error).message;
-        logger.error(`Kp import failed: ${reason}`);
+        logImportFailure(logger, 'Kp', error, abortSignal);
       }
     },
   };

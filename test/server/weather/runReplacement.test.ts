@@ -46,6 +46,22 @@ async function importAndReplaceRun() {
   return replacedRun;
 }
 
+/** Starts an import whose first request gets no response, and returns a function that ends it. */
+async function startStalledImport() {
+  let pendingResponse;
+  fixture.files.middleware = (_request, response) => {
+    pendingResponse = response;
+  };
+  const stalledImport = fixture.importSource(
+    `${fixture.files.url}/f{forecastHour}`,
+  );
+  await waitUntil(() => pendingResponse);
+  return async () => {
+    pendingResponse.sendStatus(400);
+    await assert.rejects(stalledImport);
+  };
+}
+
 it('renews only the check time when the source still has the run in use', async () => {
   await fixture.importFields(FIRST_RUN);
   const importedRun = await selectCurrentRun(fixture.pool);
@@ -92,23 +108,22 @@ it('keeps the run in use when storing fails after the first tile', async () => {
   assert.deepEqual(await selectCurrentRun(fixture.pool), run);
 });
 
-it('runs one import at a time', async () => {
-  let pendingResponse;
-  fixture.files.middleware = (_request, response) => {
-    pendingResponse = response;
-  };
-  const firstImport = fixture.importSource(
-    `${fixture.files.url}/f{forecastHour}`,
-  );
-  await waitUntil(() => pendingResponse);
+it('skips a scheduled import while another import is running', async () => {
+  const endImport = await startStalledImport();
+
+  await fixture.importFields(FIRST_RUN).finally(endImport);
+
+  assert.equal(await selectCurrentRun(fixture.pool), null);
+});
+
+it('rejects a manual import while another import is running', async () => {
+  const source = await fixture.writeGribFile(FIRST_RUN);
+  const endImport = await startStalledImport();
 
   await assert.rejects(
-    fixture.importFields(FIRST_RUN),
+    fixture.importSource(source, true).finally(endImport),
     /another weather import is running/,
   );
-
-  pendingResponse.sendStatus(400);
-  await assert.rejects(firstImport);
 });
 
 it('keeps a just-replaced run for its remaining readers', async () => {

@@ -17,7 +17,10 @@ const SCRIPT_PATH = path.join(
 );
 
 /** Runs each job once, and returns the messages that were logged as warnings or errors. */
-async function runWeatherJobs(sources, onLogEntry = () => {}) {
+async function runWeatherJobs(
+  sources,
+  { onLogEntry = () => {}, abortSignal = new AbortController().signal } = {},
+) {
   const entries = [];
   const logger = createLogger('info', {
     write(line) {
@@ -32,7 +35,7 @@ async function runWeatherJobs(sources, onLogEntry = () => {}) {
     logger,
   });
   for (const { task } of jobs) {
-    await task({}, { abortSignal: new AbortController().signal });
+    await task({}, { abortSignal });
   }
   const listMessages = (levelName) =>
     entries
@@ -91,10 +94,12 @@ it('logs one line for a killed importer, and keeps the previous run', async () =
 
   const { errors } = await runWeatherJobs(
     { WEATHER_SOURCE: longRunPath },
-    ({ importerPid }) => {
-      if (importerPid && !isKilled) {
-        isKilled = process.kill(importerPid, 'SIGKILL');
-      }
+    {
+      onLogEntry: ({ importerPid }) => {
+        if (importerPid && !isKilled) {
+          isKilled = process.kill(importerPid, 'SIGKILL');
+        }
+      },
     },
   );
 
@@ -102,6 +107,18 @@ it('logs one line for a killed importer, and keeps the previous run', async () =
     'Weather import failed: the importer process ended with SIGKILL',
   ]);
   assert.deepEqual(await fixture.readCloudCover(), [15]);
+});
+
+it('logs no error for imports that a shutdown interrupts', async () => {
+  const { errors } = await runWeatherJobs(
+    {
+      WEATHER_SOURCE: await fixture.writeGribFile([{}]),
+      KP_SOURCE: `${fixture.files.url}/kp.json`,
+    },
+    { abortSignal: AbortSignal.abort() },
+  );
+
+  assert.deepEqual(errors, []);
 });
 
 it('ends an importer that exceeds its timeout', async () => {

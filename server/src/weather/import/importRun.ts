@@ -69,7 +69,11 @@ export async function importRun(
       "SELECT pg_try_advisory_lock(hashtext('weather_import')) AS is_acquired",
     );
     if (!rows[0].is_acquired) {
-      throw new Error('another weather import is running');
+      if (request.isForced) {
+        throw new Error('another weather import is running');
+      }
+      // Each process checks at startup, so scheduled imports overlap in normal operation.
+      return 'Weather import skipped: another one is running';
     }
     await deleteReplacedRuns(context.pool);
     return await updateCurrentRun(context, request);
