@@ -81,6 +81,14 @@ it('reports the age of each input in /health', async () => {
       runAgeSeconds: 36_090,
       checkAgeSeconds: 90,
     },
-    kp: { checkAgeSeconds: 90 },
+    kp: { checkAgeSeconds: 90, forecastHourCount: 29 },
   });
+});
+
+it('reports no Kp forecast hours in /health once the imported values have ended', async () => {
+  now = RUN_TIME + STEP_COUNT * KP_INTERVAL_MS;
+
+  const { body } = await fixture.api.get('/health').expect(200);
+
+  assert.equal(body.kp.forecastHourCount, 0);
 });
