@@ -7,6 +7,7 @@ import { memoizeFunction } from '@earthshine/domain/utils/memoize';
 const SCAN_STEP_MS = 7 * DAY_MS;
 const COVERED_DURATION_MS = 750 * DAY_MS;
 
+/** dayjs's timezone plugin gives the same offsets, but creates a formatter for each, which makes a scan over 30 times slower. */
 function createOffsetReader(timeZone: string): (time: number) => number {
   const format = new Intl.DateTimeFormat('en', {
     timeZone,
