@@ -16,6 +16,8 @@ const MAX_HEIGHT_FRACTION = 0.85;
 
 interface Props extends PropsWithChildren {
   title: string;
+  /** Stays in view below `children`, which scroll. */
+  footer?: ReactNode;
   onClose(): void;
 }
 
@@ -36,10 +38,11 @@ function Handle(): ReactNode {
 }
 
 /** A modal bottom sheet that is open while it is mounted. It does not avoid the keyboard, so keep text inputs out of it. */
-export function Sheet({ title, onClose, children }: Props): ReactNode {
+export function Sheet({ title, footer, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  const insetStyle = { paddingBottom: bottom + SPACING.lg };
   return (
     <Modal
       transparent
@@ -60,21 +63,22 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           onClose={onClose}
         >
           <BottomSheetView>
-            <ScrollView
-              style={{ maxHeight: MAX_HEIGHT_FRACTION * height }}
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: bottom + SPACING.lg },
-              ]}
-            >
-              <View style={styles.header}>
-                <Text variant="title" role="heading" style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton icon="close" label="Close" onPress={onClose} />
-              </View>
-              {children}
-            </ScrollView>
+            <View style={{ maxHeight: MAX_HEIGHT_FRACTION * height }}>
+              <ScrollView
+                contentContainerStyle={[styles.content, !footer && insetStyle]}
+              >
+                <View style={styles.header}>
+                  <Text variant="title" role="heading" style={styles.title}>
+                    {title}
+                  </Text>
+                  <IconButton icon="close" label="Close" onPress={onClose} />
+                </View>
+                {children}
+              </ScrollView>
+              {footer && (
+                <View style={[styles.footer, insetStyle]}>{footer}</View>
+              )}
+            </View>
           </BottomSheetView>
         </BottomSheet>
       </GestureHandlerRootView>
@@ -95,4 +99,5 @@ const useStyles = createThemedStyles((colors) => ({
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
+  footer: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

@@ -40,8 +40,13 @@ export const FilterSheet = observer(
     const formatter = useFormatter();
     const [changes, setChanges] = useState<Partial<CatalogFilters>>({});
     const filters = { ...initialFilters, ...changes };
+    const closeSheet = (): void => onClose(changes);
     return (
-      <Sheet title="Filters" onClose={() => onClose(changes)}>
+      <Sheet
+        title="Filters"
+        footer={<Button label="Show results" onPress={closeSheet} />}
+        onClose={closeSheet}
+      >
         <ListRow
           title="Place"
           value={describeLocationFilter(filters) || 'Anywhere'}
@@ -98,7 +103,6 @@ export const FilterSheet = observer(
             ))}
           </ChipGroup>
         </View>
-        <Button label="Show results" onPress={() => onClose(changes)} />
       </Sheet>
     );
   },
