@@ -22,6 +22,9 @@ import {
   SAVED_PLACE_FORMAT,
 } from './savedPlace';
 
+/** Each place takes one request, and hundreds of them would delay the app's other requests. */
+const MAX_REFRESHED_PLACE_COUNT = 20;
+
 type Services = Pick<AppServices, 'clock' | 'crashReporter' | 'storage'>;
 
 /** The user's named places: local for a guest, and synced for an account. */
@@ -186,18 +189,27 @@ export class SavedPlaces implements AccountParticipant {
     }
   }
 
+  /** Writes once, because each write renders every list of places again. */
   private async refreshTimeZoneRules(): Promise<void> {
+    const { table } = this.collection;
     const now = this.services.clock.getTime();
     const outdatedRecords = this.collection
       .listVisibleRecords()
-      .filter(({ content }) => hasOutdatedRules(content, now));
-    for (const record of outdatedRecords) {
-      const { timeZoneRules } = toNamedPlace(
-        await fetchNearestPlace(this.dependencies.api, record.content),
-      );
-      await this.collection.updateDeviceFields(record.id, ({ content }) => ({
-        content: content && { ...content, timeZoneRules },
-      }));
-    }
+      .filter(({ content }) => hasOutdatedRules(content, now))
+      .slice(0, MAX_REFRESHED_PLACE_COUNT);
+    const nearestPlaces = await Promise.all(
+      outdatedRecords.map(({ content }) =>
+        fetchNearestPlace(this.dependencies.api, content),
+      ),
+    );
+    await table.writeRecords(() =>
+      outdatedRecords.flatMap(({ id }, index) => {
+        const record = table.getRecord(id);
+        const { timeZoneRules } = toNamedPlace(nearestPlaces[index]);
+        return record?.content
+          ? { ...record, content: { ...record.content, timeZoneRules } }
+          : [];
+      }),
+    );
   }
 }

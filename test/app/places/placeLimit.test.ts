@@ -1,7 +1,8 @@
 import { MAX_PLACE_COUNT } from '@earthshine/domain/places/savedPlaceApi';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createPhoneWithoutPlace,
+  dumpPhoneStorage,
   loadHeadlessRuntime,
   openProfile,
   signInPhone,
@@ -51,6 +52,24 @@ it('names the limit on Saved places', async () => {
   expect(
     await screen.findByText(/^1 place is .* up to 500 places/),
   ).toBeVisible();
+});
+
+it('requests the time zones of 20 places in one refresh', async () => {
+  const requestLines = [];
+  phone.network.dropsRequest = (requestLine) => {
+    requestLines.push(requestLine);
+    return false;
+  };
+
+  const stopStore = saved.start();
+  await waitFor(() =>
+    expect(dumpPhoneStorage(phone)).toContain('Europe/London'),
+  );
+  stopStore();
+
+  expect(
+    requestLines.filter((line) => line.startsWith('GET /places/nearest')),
+  ).toHaveLength(20);
 });
 
 it('uploads a refused place once another is deleted', async () => {
