@@ -32,6 +32,10 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Show map');
       await waitForText(page, /\d sites\./);
       await captureScreen('explore-world-map');
+      await typeSearchText(page, 'Perseids');
+      await waitForText(page, 'Nothing to pin');
+      await captureScreen('explore-map-empty');
+      await pressButton(page, 'Clear search');
       await pressButton(page, 'Where');
       await page.getByRole('textbox').fill('Kenya');
       await waitForText(page, 'Whole country');
@@ -43,6 +47,9 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Show results');
       await waitForText(page, /\d sites\./);
       await captureScreen('explore-map');
+      await pressButton(page, /^Wildebeest .* at /);
+      await captureScreen('explore-map-site');
+      await pressButton(page, 'Close');
       await pressButton(page, 'Show list');
       await waitForText(page, /\d results/);
       await captureScreen('explore-results');

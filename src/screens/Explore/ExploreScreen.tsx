@@ -109,7 +109,11 @@ export const ExploreScreen = observer((): ReactNode => {
         {filters.place && <SavePlaceButton place={filters.place} />}
       </View>
       {isMapShown ? (
-        <ResultMap filters={filters} onClearFilters={clearFilters} />
+        <ResultMap
+          filters={filters}
+          onClearFilters={clearFilters}
+          onShowList={() => setMapShown(false)}
+        />
       ) : (
         list
       )}

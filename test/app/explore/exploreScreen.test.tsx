@@ -147,6 +147,17 @@ it('retries a failed search', async () => {
   expect(await findResult(WILDEBEEST)).toBeVisible();
 });
 
+it('offers the list when no result has a site on the map', async () => {
+  await launchExplore();
+  await typeText('Search phenomena', 'perseids');
+  await findResult('Perseid meteor shower');
+  await pressButton('Show map');
+
+  await pressButton(/^Show \d+ results$/);
+
+  expect(await findResult('Perseid meteor shower')).toBeVisible();
+});
+
 it('zooms in on a pressed cluster', async () => {
   await launchExplore();
   await pressButton('Show map');

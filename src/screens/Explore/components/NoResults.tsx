@@ -1,17 +1,31 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import {
+  type CatalogFilters,
+  hasAnyFilter,
+} from '../../../utils/catalogFilters';
 
-export function NoResults({
-  onClearFilters,
-}: {
+interface Props {
+  filters: CatalogFilters;
   onClearFilters(): void;
-}): ReactNode {
+}
+
+function describeNextStep(filters: CatalogFilters): string {
+  if (filters.text === '') {
+    return 'Try removing or widening a filter.';
+  }
+  return hasAnyFilter({ ...filters, text: '' })
+    ? 'Try other words, or remove a filter.'
+    : 'Try other words. To look around a town, choose it under Where.';
+}
+
+export function NoResults({ filters, onClearFilters }: Props): ReactNode {
   return (
     <EmptyState
       scene="lookout"
       title="Nothing matches"
-      message="Try fewer words or more months. To look around a town, choose it under Where."
+      message={describeNextStep(filters)}
     >
       <Button label="Clear filters" onPress={onClearFilters} />
     </EmptyState>

@@ -22,7 +22,7 @@ function describeEvent(event: RareEvent, formatter: Formatter): string {
     const dateText = formatter
       .toLocalDateTime(bestAt)
       .format(kind === 'cycleYear' ? 'MMMM YYYY' : 'MMM D, YYYY');
-    return `${dateText} · ${event.regionName ?? 'Visible from your place'}`;
+    return `${dateText} · ${event.regionName ?? 'Visible from here'}`;
   }
   const { eclipse } = event;
   const { countries } = eclipse;

@@ -82,7 +82,7 @@ export const ResultList = observer(
                 {formatCount(totalCount, 'result') + radiusText}
               </SectionLabel>
             ) : (
-              <NoResults onClearFilters={onClearFilters} />
+              <NoResults filters={filters} onClearFilters={onClearFilters} />
             )}
           </View>
         }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { PageScrollView, usePageContentStyle } from '../../../components/Page';
 import { Text } from '../../../components/Text';
 import { useSiteMap } from '../../../queries/catalogQueries';
@@ -13,9 +15,14 @@ import { QueryPlaceholder } from './QueryPlaceholder';
 interface Props {
   filters: CatalogFilters;
   onClearFilters(): void;
+  onShowList(): void;
 }
 
-export function ResultMap({ filters, onClearFilters }: Props): ReactNode {
+export function ResultMap({
+  filters,
+  onClearFilters,
+  onShowList,
+}: Props): ReactNode {
   const query = useSiteMap(filters);
   const contentStyle = usePageContentStyle();
   const siteMap = query.data;
@@ -23,7 +30,7 @@ export function ResultMap({ filters, onClearFilters }: Props): ReactNode {
     return (
       <PageScrollView>
         {siteMap ? (
-          <NoResults onClearFilters={onClearFilters} />
+          <NoResults filters={filters} onClearFilters={onClearFilters} />
         ) : (
           <QueryPlaceholder query={query} errorTitle="Map unavailable" />
         )}
@@ -37,6 +44,23 @@ export function ResultMap({ filters, onClearFilters }: Props): ReactNode {
   const skyItemCount = siteMap.items.filter(
     ({ sites }) => sites.length === 0,
   ).length;
+  if (siteCount === 0) {
+    return (
+      <PageScrollView>
+        <EmptyState
+          scene="lookout"
+          title="Nothing to pin"
+          message="Sights in the sky have no site on the map."
+        >
+          <Button
+            icon="list-outline"
+            label={`Show ${formatCount(skyItemCount, 'result')}`}
+            onPress={onShowList}
+          />
+        </EmptyState>
+      </PageScrollView>
+    );
+  }
   return (
     <View style={[contentStyle, styles.content]}>
       <ClusteredMap siteMap={siteMap} />
