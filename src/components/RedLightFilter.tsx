@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
   filter: {
     pointerEvents: 'none',
     mixBlendMode: 'multiply',
-    backgroundColor: 'rgba(220, 0, 0, 0.95)',
+    // A lower red value takes the text of map markers below 4.5:1 contrast.
+    backgroundColor: 'rgba(240, 0, 0, 0.95)',
   },
 });

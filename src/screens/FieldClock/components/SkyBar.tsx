@@ -77,7 +77,14 @@ export function SkyBar({ day }: { day: ClockDay }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { height: 28, overflow: 'hidden', borderRadius: RADIUS.badge },
+  // In red light, only the border separates the dark sky from the card.
+  bar: {
+    height: 30,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.badge,
+  },
   // Each shade extends under the following ones, so rounding leaves no gap between them.
   shade: { position: 'absolute', top: 0, bottom: 0, right: 0 },
   label: { position: 'absolute', top: 6, textAlign: 'center' },
