@@ -25,7 +25,7 @@ export const scenarios: Scenario[] = [
     runSteps: async ({ page, captureScreen }) => {
       await completeOnboarding(page, 'Bristol');
       await openClockTab(page);
-      await waitForText(page, / · \d\d$/);
+      await waitForText(page, /·\s\d\d$/);
       await captureScreen('clock');
       await pressButton(page, 'All times, Tonight');
       await scrollToText(page, 'Saturday morning');
@@ -34,6 +34,9 @@ export const scenarios: Scenario[] = [
       await captureScreen('clock-key');
       await pressButton(page, 'About these tides');
       await captureScreen('clock-tide-source');
+      await pressButton(page, 'Close');
+      await pressButton(page, /Change date/);
+      await captureScreen('clock-date');
       await pressButton(page, 'Close');
       await pickDate(page, '2027-08-12');
       await waitForText(page, 'Perseid meteor shower');

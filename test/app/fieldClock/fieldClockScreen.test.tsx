@@ -14,6 +14,7 @@ import { createOnboardedPhone } from '../../support/app/TestPhone';
 import { setConditions } from '../../support/app/testServer';
 import { BRISTOL, SOUTH_PACIFIC, TROMSO } from '../../support/positions';
 
+const DUNEDIN = { lat: -45.87, lon: 170.5 };
 const AVONMOUTH_NOTE = 'Tides at Avonmouth, 10 km NW. Not for navigation.';
 
 async function openFieldClock() {
@@ -170,6 +171,18 @@ describe('blocks', () => {
     await pressButton(/^Northern lights · 100/);
 
     expect(await screen.findByText('Why 100?')).toBeVisible();
+  });
+
+  it("opens a later night's window at its own site", async () => {
+    await setConditions({
+      now: '2027-09-24T21:30:00Z',
+      cloudCoverPct: undefined,
+    });
+    await launchFieldClock(DUNEDIN);
+
+    await pressButton(/^Milky Way core.* km SW/);
+
+    expect((await screen.findAllByText(/^\d+ km SW · /))[0]).toBeVisible();
   });
 
   it('shows the caveats beside a score', async () => {

@@ -11,6 +11,7 @@ import {
 import { CachedForecastBanner } from '../../shared/CachedForecastBanner';
 import { formatDayTitle } from '../clockText';
 import { isWithinForecast } from '../scoreCoverage';
+import { useOpenItem } from '../useOpenItem';
 import { ClockLegend } from './ClockLegend';
 import { DayCard } from './DayCard';
 import { MissingDataBanner } from './MissingDataBanner';
@@ -35,6 +36,7 @@ export function ClockDayList({
   const tideQuery = useTideTable(area, days[0].start);
   const meteorQuery = useMeteorPeaks(area, days[0].start);
   const windowQuery = useTopWindows(area);
+  const openItem = useOpenItem(area);
   const showsScores = isWithinForecast(days[0], formatter.now);
   return (
     <>
@@ -62,6 +64,7 @@ export function ClockDayList({
           meteorPeaks={meteorQuery.data ?? []}
           topWindows={windowQuery.data}
           formatter={formatter}
+          onOpenItem={openItem}
         />
       ))}
       <ClockLegend />

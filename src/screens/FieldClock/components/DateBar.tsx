@@ -43,7 +43,8 @@ export function DateBar({ date, today, onChange }: Props): ReactNode {
       {date !== today && (
         <Button
           variant="link"
-          label="Back to today"
+          label="Today"
+          accessibilityLabel="Back to today"
           onPress={() => onChange(today)}
         />
       )}

@@ -4,6 +4,7 @@ import type {
   TideTable,
   TopWindowList,
 } from '@earthshine/domain/fieldClock/fieldClockApi';
+import type { ForecastItem } from '@earthshine/domain/forecast/forecastApi';
 import type { Formatter } from '@earthshine/domain/format/Formatter';
 import { containsTime } from '@earthshine/domain/time/interval';
 import { type ReactNode, useState } from 'react';
@@ -31,6 +32,7 @@ interface Props {
   meteorPeaks: MeteorPeak[];
   topWindows: TopWindowList | undefined;
   formatter: Formatter;
+  onOpenItem(item: ForecastItem): void;
 }
 
 export function DayCard({
@@ -41,6 +43,7 @@ export function DayCard({
   meteorPeaks,
   topWindows,
   formatter,
+  onOpenItem,
 }: Props): ReactNode {
   const [isExpanded, setExpanded] = useState(false);
   const tides = tideTable?.items ?? [];
@@ -81,6 +84,7 @@ export function DayCard({
             containsTime(day, Date.parse(peakAt)),
           )}
           formatter={formatter}
+          onOpenItem={onOpenItem}
         />
         {notes.length > 0 && (
           <Text variant="detail" color="textMuted">

@@ -10,11 +10,14 @@ import { SPACING } from '../../../theme/metrics';
 import { listQualifications } from '../../../utils/forecastText/caveatText';
 import { TimelineBlock } from './TimelineBlock';
 
+const NON_BREAKING_SEPARATOR = '\u00A0·\u00A0';
+
 interface Props {
   day: Interval;
   items: ForecastItem[];
   meteorPeaks: MeteorPeak[];
   formatter: Formatter;
+  onOpenItem(item: ForecastItem): void;
 }
 
 /** Returns the time, the distance and every caveat of a scored window. */
@@ -34,10 +37,9 @@ export function PhenomenonBlocks({
   items,
   meteorPeaks,
   formatter,
+  onOpenItem,
 }: Props): ReactNode {
   const navigation = useNavigation();
-  const openPhenomenon = (phenomenonId: string): void =>
-    navigation.navigate('Phenomenon', { phenomenonId });
   if (items.length === 0 && meteorPeaks.length === 0) {
     return null;
   }
@@ -53,7 +55,9 @@ export function PhenomenonBlocks({
             `Peak around ${formatter.formatTime(roundTime(Date.parse(peakAt), HOUR_MS))}`,
           ]}
           color="sky"
-          onPress={() => openPhenomenon(phenomenon.id)}
+          onPress={() =>
+            navigation.navigate('Phenomenon', { phenomenonId: phenomenon.id })
+          }
         />
       ))}
       {items.map((item) => (
@@ -64,10 +68,10 @@ export function PhenomenonBlocks({
             start: Date.parse(item.window.start),
             end: Date.parse(item.window.end),
           }}
-          title={`${item.phenomenon.name} · ${item.window.score}`}
+          title={`${item.phenomenon.name}${NON_BREAKING_SEPARATOR}${item.window.score}`}
           details={listItemDetails(item, formatter)}
           color={item.window.verdict}
-          onPress={() => openPhenomenon(item.phenomenon.id)}
+          onPress={() => onOpenItem(item)}
         />
       ))}
     </View>
