@@ -5,6 +5,7 @@ import {
 import { groupItems } from '@earthshine/domain/utils/groupItems';
 import type { TripItem } from '../../stores/trip/tripItem';
 import { getTripTiming, type TripTiming } from '../../stores/trip/tripTiming';
+import { RARITY_LABELS } from '../../utils/catalogLabels';
 import {
   describeEclipsePath,
   describeNextDate,
@@ -25,7 +26,11 @@ export interface TripSection {
   rows: TripRow[];
 }
 
-function describeTiming(timing: TripTiming, settings: FormatSettings): string {
+function describeTiming(
+  { phenomenon }: TripItem,
+  timing: TripTiming,
+  settings: FormatSettings,
+): string {
   switch (timing.kind) {
     case 'date': {
       const { date } = timing;
@@ -37,8 +42,12 @@ function describeTiming(timing: TripTiming, settings: FormatSettings): string {
     }
     case 'globalEclipse':
       return formatEclipseDate(timing.eclipse.greatestAt);
-    case 'season':
-      return `Best ${formatMonths(timing.season.peakMonths)}`;
+    case 'season': {
+      const monthsText = `Best ${formatMonths(timing.season.peakMonths)}`;
+      return phenomenon.rarity === 'annual'
+        ? monthsText
+        : `${monthsText}, but only ${RARITY_LABELS[phenomenon.rarity].toLowerCase()}`;
+    }
     case 'notVisible':
       return 'Not expected at this place';
     case 'unknown':
@@ -69,7 +78,7 @@ export function listTripSections(
         item,
         timing,
         placeText: describePlace(item, timing),
-        timingText: describeTiming(timing, settings),
+        timingText: describeTiming(item, timing, settings),
       };
     })
     .sort((first, second) => getSortTime(first) - getSortTime(second));

@@ -1,6 +1,7 @@
 import { MONTHS } from '@earthshine/domain/time/months';
 import { toOffsetDateTime } from '@earthshine/domain/time/timeZone';
 import fc from 'fast-check';
+import { listTripSections } from '../../../src/screens/TripList/tripSections';
 import { getTripTiming } from '../../../src/stores/trip/tripTiming';
 import { checkProperty } from '../../support/checkProperty';
 
@@ -84,4 +85,17 @@ it('gives no month to a cyclic entry without an outlook', () => {
   );
 
   expect(timing.kind).toBe('unknown');
+});
+
+it('says so when a season does not come every year', () => {
+  const season = { seasonMonths: MONTHS, peakMonths: [3] };
+  const item = {
+    phenomenon: { rarity: 'decade' },
+    outlook: { season, nextDates: null, globalEclipses: [] },
+  };
+  const timeZoneRules = { utcOffsets: [{ startsAt: 0, offsetMinutes: 0 }] };
+
+  const [{ rows }] = listTripSections([item], { now: NOW, timeZoneRules });
+
+  expect(rows[0].timingText).toBe('Best March, but only once a decade or less');
 });

@@ -49,6 +49,11 @@ export function TripCard({ row, onRemove }: Props): ReactNode {
       </View>
       <IconText icon="calendar-outline">{timingText}</IconText>
       {timing.kind === 'season' && <SeasonStrip season={timing.season} />}
+      {timing.kind === 'notVisible' && (
+        <Text variant="detail" color="textMuted">
+          In Explore, choose another place under Where and add it there.
+        </Text>
+      )}
     </Card>
   );
 }
