@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_PLACE_COUNT } from '@earthshine/domain/places/savedPlaceApi';
+import axios from 'axios';
+import type { Page } from 'playwright-core';
 import {
   completeOnboarding,
   pressButton,
+  scrollToText,
   waitForText,
 } from '../../browser/pageActions';
 import type { Scenario } from '../scenario';
@@ -11,6 +15,32 @@ const SETTINGS = {
   conditions: { now: '2027-01-08T15:42:00Z', cloudCoverPct: 14, kpIndex: 3.3 },
   timeZone: 'Europe/Oslo',
 };
+
+/** The preview's storage is IndexedDB. */
+async function failStorageWrites(page: Page): Promise<void> {
+  await page.evaluate(
+    "IDBObjectStore.prototype.put = () => { throw new Error('Quota exceeded'); }; undefined",
+  );
+}
+
+async function uploadPlaces(
+  serverUrl: string,
+  authorization: string,
+  placeCount: number,
+): Promise<void> {
+  for (let index = 0; index < placeCount; index += 1) {
+    await axios.put(
+      `${serverUrl}/saved-places/${randomUUID()}`,
+      {
+        name: `Lookout ${index + 1}`,
+        lat: 60 + index / 100,
+        lon: 12,
+        updatedAt: SETTINGS.conditions.now,
+      },
+      { headers: { authorization } },
+    );
+  }
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -44,6 +74,10 @@ export const scenarios: Scenario[] = [
       await captureScreen('places-name-error');
       await pressButton(page, 'Cancel');
       await captureScreen('places-discard');
+      await pressButton(page, 'Discard');
+      await pressButton(page, 'Back');
+      await page.getByRole('tab', { name: 'Clock' }).click();
+      await captureScreen('clock-no-place');
     },
   },
   {
@@ -58,11 +92,13 @@ export const scenarios: Scenario[] = [
         'Total solar eclipse',
         'Jacaranda season',
         'Great Eastern cicadas',
+        'Death Valley superbloom',
+        'Southern Cross',
         'Northern lights',
       ]) {
         await page.getByLabel('Search phenomena').fill(name);
         await page.getByTestId('result-list').getByText(name).first().click();
-        await waitForText(page, 'Typical cloud');
+        await waitForText(page, /Typical cloud|Where it can be seen/);
         await pressButton(page, 'Add to trip list');
         await pressButton(page, 'Back');
       }
@@ -75,6 +111,10 @@ export const scenarios: Scenario[] = [
       await page.context().setOffline(true);
       await pressButton(page, 'Remove Jacaranda season');
       await captureScreen('trip-offline-removed');
+      await failStorageWrites(page);
+      await pressButton(page, 'Remove Southern Cross');
+      await scrollToText(page, 'choose another place');
+      await captureScreen('trip-error');
     },
   },
   {
@@ -89,6 +129,26 @@ export const scenarios: Scenario[] = [
       await captureScreen('places-sync-error');
       await page.context().setOffline(true);
       await captureScreen('places-offline');
+    },
+  },
+  {
+    ...SETTINGS,
+    runSteps: async ({ page, server, captureScreen }) => {
+      await completeOnboarding(page, 'Tromsø');
+      await pressButton(page, 'Profile & data');
+      const [firstUpload] = await Promise.all([
+        page.waitForResponse(/\/saved-places\//),
+        signIn(page, server.url, `${randomUUID()}@example.com`),
+      ]);
+      const { authorization } = firstUpload.request().headers();
+      await uploadPlaces(server.url, authorization, MAX_PLACE_COUNT - 1);
+      await pressButton(page, 'Saved places');
+      await pressButton(page, 'Add a place');
+      await page.getByLabel('Town or city').fill('Alta');
+      await pressButton(page, /^Alta, .*Norway/);
+      await pressButton(page, 'Save');
+      await waitForText(page, /saved only on this phone/);
+      await captureScreen('places-limit');
     },
   },
 ];

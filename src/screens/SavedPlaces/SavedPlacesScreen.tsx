@@ -1,9 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Page, PageScrollView } from '../../components/Page';
+import {
+  Page,
+  PageScrollView,
+  usePageContentStyle,
+} from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -14,6 +19,7 @@ import { PlaceSyncBanner } from './components/PlaceSyncBanner';
 export const SavedPlacesScreen = observer(
   ({ navigation }: StackScreenProps<'SavedPlaces'>): ReactNode => {
     const { items } = useRuntime().places.saved;
+    const footerStyle = usePageContentStyle();
     return (
       <Page>
         <PageHeader title="Saved places" onBack={navigation.goBack} />
@@ -32,12 +38,14 @@ export const SavedPlacesScreen = observer(
               onEdit={(place) => navigation.navigate('PlaceEditor', { place })}
             />
           </Card>
+        </PageScrollView>
+        <View style={footerStyle}>
           <Button
             label="Add a place"
             icon="add"
             onPress={() => navigation.navigate('PlaceEditor')}
           />
-        </PageScrollView>
+        </View>
       </Page>
     );
   },

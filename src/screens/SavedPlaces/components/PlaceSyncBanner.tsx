@@ -26,7 +26,7 @@ export const PlaceSyncBanner = observer((): ReactNode => {
         icon="alert-circle-outline"
         message={`${formatCount(refusalCodes.length, 'place is', 'places are')} saved only on this phone. ${describeErrorCode(refusalCodes[0])}`}
         action={{
-          label: 'Retry',
+          label: 'Try again',
           onPress: () => places.saved.retryRefusedPlaces(),
         }}
       />
