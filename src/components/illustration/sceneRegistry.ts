@@ -30,6 +30,7 @@ import { FloweringTreeScene } from './scenes/FloweringTreeScene';
 import { GeothermalScene } from './scenes/GeothermalScene';
 import { GlacierScene } from './scenes/GlacierScene';
 import { GroundBirdScene } from './scenes/GroundBirdScene';
+import { HaloScene } from './scenes/HaloScene';
 import { IceScene } from './scenes/IceScene';
 import { InsectScene } from './scenes/InsectScene';
 import { JournalScene } from './scenes/JournalScene';
@@ -40,9 +41,12 @@ import { LunarEclipseScene } from './scenes/LunarEclipseScene';
 import { MammalScene } from './scenes/MammalScene';
 import { MarineMammalScene } from './scenes/MarineMammalScene';
 import { MeteorShowerScene } from './scenes/MeteorShowerScene';
+import { MoonbowScene } from './scenes/MoonbowScene';
 import { MoonScene } from './scenes/MoonScene';
 import { MudVolcanoScene } from './scenes/MudVolcanoScene';
 import { OpticsScene } from './scenes/OpticsScene';
+import { OwlScene } from './scenes/OwlScene';
+import { ParrotScene } from './scenes/ParrotScene';
 import { PenguinScene } from './scenes/PenguinScene';
 import { PerchingBirdScene } from './scenes/PerchingBirdScene';
 import { PlainsHerdScene } from './scenes/PlainsHerdScene';
@@ -55,6 +59,7 @@ import { SeaIceScene } from './scenes/SeaIceScene';
 import { SealScene } from './scenes/SealScene';
 import { ShoalScene } from './scenes/ShoalScene';
 import { ShorebirdScene } from './scenes/ShorebirdScene';
+import { SnakeScene } from './scenes/SnakeScene';
 import { SpawningScene } from './scenes/SpawningScene';
 import { StormScene } from './scenes/StormScene';
 import { TidalBoreScene } from './scenes/TidalBoreScene';
@@ -71,7 +76,16 @@ import { WildflowerScene } from './scenes/WildflowerScene';
 import { ZodiacalLightScene } from './scenes/ZodiacalLightScene';
 
 export type SceneName =
-  ResponseFamily | 'earthshine' | 'lookout' | 'journal' | 'trail';
+  | ResponseFamily
+  | 'earthshine'
+  | 'halo'
+  | 'journal'
+  | 'lookout'
+  | 'moonbow'
+  | 'owl'
+  | 'parrot'
+  | 'snake'
+  | 'trail';
 
 export const SCENES: Record<SceneName, ComponentType> = {
   alignment: AlignmentScene,
@@ -104,6 +118,7 @@ export const SCENES: Record<SceneName, ComponentType> = {
   geothermal: GeothermalScene,
   glacier: GlacierScene,
   groundBird: GroundBirdScene,
+  halo: HaloScene,
   ice: IceScene,
   insect: InsectScene,
   journal: JournalScene,
@@ -115,8 +130,11 @@ export const SCENES: Record<SceneName, ComponentType> = {
   marineMammal: MarineMammalScene,
   meteorShower: MeteorShowerScene,
   moon: MoonScene,
+  moonbow: MoonbowScene,
   mudVolcano: MudVolcanoScene,
   optics: OpticsScene,
+  owl: OwlScene,
+  parrot: ParrotScene,
   penguin: PenguinScene,
   perchingBird: PerchingBirdScene,
   plainsHerd: PlainsHerdScene,
@@ -129,6 +147,7 @@ export const SCENES: Record<SceneName, ComponentType> = {
   seal: SealScene,
   shoal: ShoalScene,
   shorebird: ShorebirdScene,
+  snake: SnakeScene,
   spawning: SpawningScene,
   storm: StormScene,
   tidalBore: TidalBoreScene,

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { ErrorState } from '../../components/ErrorState';
+import { getSceneName } from '../../components/illustration/getSceneName';
 import { Page, PageScrollView } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { Skeleton } from '../../components/Skeleton';
@@ -66,7 +67,7 @@ export const PhenomenonScreen = observer(
       <IllustratedPage
         key={summary.id}
         title={summary.name}
-        scene={summary.family}
+        scene={getSceneName(summary)}
         onBack={navigation.goBack}
       >
         <PhenomenonSummaryView

@@ -1,5 +1,11 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { renderAsync, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
+import {
+  getSceneName,
+  SCENE_OVERRIDES,
+} from '../../../src/components/illustration/getSceneName';
 import {
   Illustration,
   type SceneName,
@@ -62,4 +68,32 @@ it('draws the same paths on every mount', async () => {
   await renderAsync(<Illustration scene="aurora" height={120} />);
 
   expect(getPropValues('d')).toEqual(expectedPaths);
+});
+
+it.each([
+  ['snowy-owl-winter-visits', 'owl'],
+  ['stellers-sea-eagles', 'raptor'],
+])('gives the raptor %s the %s scene', (id, expectedScene) => {
+  expect(getSceneName({ id, name: id, type: 'life', family: 'raptor' })).toBe(
+    expectedScene,
+  );
+});
+
+it('overrides the scene only of ids that are in the catalog', () => {
+  const directory = 'server/data/catalog';
+  const catalogIds = readdirSync(directory, {
+    recursive: true,
+    encoding: 'utf8',
+  })
+    .filter((fileName) => fileName.endsWith('.json'))
+    .flatMap((fileName) =>
+      JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
+    )
+    .map(({ id }) => id);
+
+  const overriddenIds = SCENE_OVERRIDES.flatMap(
+    ({ phenomenonIds }) => phenomenonIds,
+  );
+
+  expect(overriddenIds.filter((id) => !catalogIds.includes(id))).toEqual([]);
 });

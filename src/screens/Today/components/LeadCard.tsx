@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
+import { getSceneName } from '../../../components/illustration/getSceneName';
 import { Illustration } from '../../../components/illustration/Illustration';
 import { ItemComparisons } from '../../../components/ItemComparisons';
 import { ItemHeadline } from '../../../components/ItemHeadline';
@@ -24,7 +25,7 @@ export function LeadCard({
     <Touchable testID="forecast-card" onPress={() => onPress(item)}>
       <Card
         isHero
-        media={<Illustration scene={phenomenon.family} height={120} />}
+        media={<Illustration scene={getSceneName(phenomenon)} height={120} />}
       >
         <ItemHeadline item={item} formatter={formatter} titleVariant="title" />
         <Text variant="detail">{phrases.filter(Boolean).join('. ')}.</Text>
