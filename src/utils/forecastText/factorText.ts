@@ -80,18 +80,22 @@ function describeSky({ conditions }: ForecastWindow): string | null {
   return sunAltitudeDeg < -12 && !isMoonUp ? `${cloud} and moonless` : cloud;
 }
 
+function summarizeEvidence(
+  { evidence, verdict }: ForecastWindow,
+  formatter: Formatter,
+): string {
+  if (evidence.kind === 'seasonal' && evidence.daysFromPeak === null) {
+    return `${verdict === 'worth' ? 'A reliable sight' : 'A fair chance'} at this time of year, going by past seasons`;
+  }
+  return describeEvidence(evidence, formatter);
+}
+
 /** Returns the lead card's reason to go, without a full stop. */
 export function summarizeWindow(
   window: ForecastWindow,
   formatter: Formatter,
 ): string {
-  const { evidence, verdict } = window;
-  const skyText = describeSky(window);
-  if (skyText !== null) {
-    return skyText;
-  }
-  if (evidence.kind === 'seasonal' && evidence.daysFromPeak === null) {
-    return `${verdict === 'worth' ? 'A reliable sight' : 'A fair chance'} at this time of year, going by past seasons`;
-  }
-  return describeEvidence(evidence, formatter);
+  // A clear sky is the reason to go only for a sight in the sky.
+  const skyText = window.target ? describeSky(window) : null;
+  return skyText ?? summarizeEvidence(window, formatter);
 }

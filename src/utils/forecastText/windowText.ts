@@ -41,6 +41,43 @@ function isEarlyNightWindow(
   );
 }
 
+/** Returns true for a window that includes the noon of the day on which it starts. */
+function spansNoon(
+  { start, end }: ForecastWindow,
+  formatter: Formatter,
+): boolean {
+  const localStart = formatter.toLocalDateTime(start);
+  const noon = localStart.startOf('day').hour(NOON_HOUR);
+  return (
+    localStart.isBefore(noon) && formatter.toLocalDateTime(end).isAfter(noon)
+  );
+}
+
+function formatStartDay(window: ForecastWindow, formatter: Formatter): string {
+  if (isEarlyNightWindow(window, formatter)) {
+    return 'Tonight';
+  }
+  const relativeDay = getRelativeDayName(window.start, formatter);
+  // At high latitudes, a summer day starts before `NIGHT_END_HOUR`.
+  const isTomorrow = relativeDay === 'Tonight' && spansNoon(window, formatter);
+  return relativeDay === null || isTomorrow
+    ? formatter.toLocalDateTime(window.start).format('ddd')
+    : relativeDay;
+}
+
+/** Adds the weekday when a whole day's window passes midnight, where "01:15 – 01:30" would read as 15 minutes. */
+function formatEndTime(window: ForecastWindow, formatter: Formatter): string {
+  const localEnd = formatter.toLocalDateTime(window.end);
+  const endsOnLaterDay = localEnd.isAfter(
+    formatter.toLocalDateTime(window.start),
+    'day',
+  );
+  const time = formatter.formatTime(window.end);
+  return endsOnLaterDay && spansNoon(window, formatter)
+    ? `${localEnd.format('ddd')} ${time}`
+    : time;
+}
+
 export function hasWindowEnded({ end }: ForecastWindow, now: number): boolean {
   return Date.parse(end) <= now;
 }
@@ -53,16 +90,15 @@ export function formatWindowTime(
   if (hasWindowEnded(window, formatter.now)) {
     return `Ended ${formatter.formatDateTime(end)}`;
   }
-  const relativeDay = isEarlyNightWindow(window, formatter)
-    ? 'Tonight'
-    : getRelativeDayName(start, formatter);
-  const day = relativeDay ?? formatter.toLocalDateTime(start).format('ddd');
+  const day = formatStartDay(window, formatter);
   if (window.isHourUnknown) {
     return `${day}, ask locally for the time`;
   }
-  return Date.parse(start) <= formatter.now
-    ? `Now – ${formatter.formatTime(end)}`
-    : `${day} ${formatter.formatTimeRange(start, end)}`;
+  const startText =
+    Date.parse(start) <= formatter.now
+      ? 'Now'
+      : `${day} ${formatter.formatTime(start)}`;
+  return `${startText} – ${formatEndTime(window, formatter)}`;
 }
 
 export function formatSiteLocation(
@@ -104,6 +140,15 @@ function formatDirection({ target, evidence }: ForecastWindow): string | null {
   return altitudeDeg >= 75 ? 'overhead' : `${name}, ${altitudeDeg}° up`;
 }
 
+/** Returns true when `target` is the sun that lights a sight, which the user must not be told to look at. */
+function isSunAlignment({ target, evidence }: ForecastWindow): boolean {
+  return (
+    evidence.kind === 'alignment' &&
+    evidence.body === 'sun' &&
+    target?.altitudeDeg !== null
+  );
+}
+
 /** Returns a line such as "Look south, 40° up, best around 22:30"; null when there is nothing to add. */
 export function formatViewingAdvice(
   window: ForecastWindow,
@@ -114,6 +159,9 @@ export function formatViewingAdvice(
   const peakTime = formatter.formatTime(window.peakAt);
   if (hasWindowEnded(window, formatter.now)) {
     return null;
+  }
+  if (direction && isSunAlignment(window)) {
+    return `Best around ${peakTime}, with the sun ${direction}`;
   }
   if (direction) {
     return `Look ${direction}, best around ${peakTime}`;

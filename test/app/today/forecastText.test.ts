@@ -3,6 +3,7 @@ import { listQualifications } from '../../../src/utils/forecastText/caveatText';
 import { summarizeWindow } from '../../../src/utils/forecastText/factorText';
 import {
   formatBetterWindow,
+  formatViewingAdvice,
   formatWindowTime,
 } from '../../../src/utils/forecastText/windowText';
 
@@ -36,6 +37,8 @@ it.each([
   ['2027-01-08T21:00Z', '2027-01-09T00:30Z', 'Tonight 21:00 – 00:30'],
   ['2027-01-09T01:00Z', '2027-01-09T03:00Z', 'Tonight 01:00 – 03:00'],
   ['2027-01-09T09:45Z', '2027-01-09T13:30Z', 'Sat 09:45 – 13:30'],
+  ['2027-01-09T03:15Z', '2027-01-09T23:45Z', 'Sat 03:15 – 23:45'],
+  ['2027-01-09T01:15Z', '2027-01-10T01:15Z', 'Sat 01:15 – Sun 01:15'],
 ])('formats the window from %s to %s as "%s"', (start, end, expected) => {
   expect(formatWindowTime({ start, end }, createFormatter())).toBe(expected);
 });
@@ -68,6 +71,37 @@ it.each([
 
   expect(summarizeWindow(window, createFormatter())).toBe(expected);
 });
+
+it('summarizes a sight on the ground by its evidence, not by the clear sky', () => {
+  const window = {
+    target: null,
+    evidence: { kind: 'seasonal', daysFromPeak: -2 },
+    conditions: { isCloudRelevant: true, cloudCoverPct: 10 },
+  };
+
+  expect(summarizeWindow(window, createFormatter())).toBe(
+    '2 days before its usual peak',
+  );
+});
+
+it.each([
+  ['sun', 90, 'Best around 13:00, with the sun overhead'],
+  ['sun', 20, 'Best around 13:00, with the sun south, 20° up'],
+  ['sun', null, 'Look south, best around 13:00'],
+  ['moon', 20, 'Look south, 20° up, best around 13:00'],
+])(
+  'formats the advice for a %s alignment at altitude %s as "%s"',
+  (body, altitudeDeg, expected) => {
+    const window = {
+      peakAt: '2027-01-08T13:00Z',
+      end: '2027-01-08T14:00Z',
+      target: { azimuthDeg: 180, altitudeDeg },
+      evidence: { kind: 'alignment', body },
+    };
+
+    expect(formatViewingAdvice(window, createFormatter())).toBe(expected);
+  },
+);
 
 it('gives no hour for a window whose hour is unknown', () => {
   const window = {

@@ -28,6 +28,15 @@ it('gives the direction and best time on the lead card', async () => {
   );
 });
 
+it("warns about eye safety on a solar eclipse's card", async () => {
+  await setConditions({ now: '2029-01-14T12:00:00Z' });
+  await launchOnboardedApp(LOS_ANGELES);
+
+  expect(await findForecastCard('Partial solar eclipse')).toHaveTextContent(
+    /only through eclipse glasses/,
+  );
+});
+
 it('names a darker site and the score at home when city light is the limit', async () => {
   await setConditions({ now: '2027-05-06T04:30:00Z' });
   await launchOnboardedApp(LOS_ANGELES);

@@ -15,6 +15,7 @@ import {
   formatViewingAdvice,
   formatWindowTime,
 } from '../../../utils/forecastText/windowText';
+import { EclipseWarning } from './EclipseWarning';
 
 export interface ForecastCardProps {
   item: ForecastItem;
@@ -44,6 +45,7 @@ export function ForecastCard({
           <ScoreRing score={window.score} />
         </View>
         {advice !== null && <Text variant="detail">{advice}</Text>}
+        <EclipseWarning phenomenon={phenomenon} />
         <VerdictBadges window={window} formatter={formatter} />
         <ItemComparisons item={item} formatter={formatter} />
       </Card>

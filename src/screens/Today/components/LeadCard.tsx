@@ -9,6 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { VerdictBadges } from '../../../components/VerdictBadges';
 import { summarizeWindow } from '../../../utils/forecastText/factorText';
 import { formatViewingAdvice } from '../../../utils/forecastText/windowText';
+import { EclipseWarning } from './EclipseWarning';
 import type { ForecastCardProps } from './ForecastCard';
 
 export function LeadCard({
@@ -29,6 +30,7 @@ export function LeadCard({
       >
         <ItemHeadline item={item} formatter={formatter} titleVariant="title" />
         <Text variant="detail">{phrases.filter(Boolean).join('. ')}.</Text>
+        <EclipseWarning phenomenon={phenomenon} />
         <VerdictBadges window={window} formatter={formatter} />
         <ItemComparisons item={item} formatter={formatter} />
       </Card>
