@@ -6,6 +6,7 @@ import {
 } from '@earthshine/domain/forecast/forecastApi';
 import type { Formatter } from '@earthshine/domain/format/Formatter';
 import { getCompassPoint } from '@earthshine/domain/geo/compassPoints';
+import { HOUR_MS } from '@earthshine/domain/time/durations';
 
 const NOON_HOUR = 12;
 const EVENING_START_HOUR = 17;
@@ -155,9 +156,10 @@ export function formatViewingAdvice(
   formatter: Formatter,
 ): string | null {
   const direction = formatDirection(window);
-  const isPeakAhead = Date.parse(window.peakAt) > formatter.now;
+  const peakAgeMs = formatter.now - Date.parse(window.peakAt);
   const peakTime = formatter.formatTime(window.peakAt);
-  if (hasWindowEnded(window, formatter.now)) {
+  // The direction is that of the peak, and the sky turns 15° an hour.
+  if (hasWindowEnded(window, formatter.now) || peakAgeMs > HOUR_MS) {
     return null;
   }
   if (direction && isSunAlignment(window)) {
@@ -167,7 +169,7 @@ export function formatViewingAdvice(
     return `Look ${direction}, best around ${peakTime}`;
   }
   // A ground sight's peak is only the middle of its window, except for a tide.
-  return window.evidence.kind === 'tide' && isPeakAhead
+  return window.evidence.kind === 'tide' && peakAgeMs < 0
     ? `Best around ${peakTime}`
     : null;
 }
@@ -205,6 +207,7 @@ function formatObserverScore({
   }
   const isLimitedByLight =
     'skyClass' in window.evidence &&
+    !window.caveats.includes('clouded') &&
     ['city', 'suburban'].includes(observer.skyClass);
   return `Right here: ${observer.score}${isLimitedByLight ? ', because of city light' : ''}`;
 }

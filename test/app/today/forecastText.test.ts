@@ -5,6 +5,7 @@ import {
   formatBetterWindow,
   formatViewingAdvice,
   formatWindowTime,
+  listComparisons,
 } from '../../../src/utils/forecastText/windowText';
 
 function createFormatter(settings = {}) {
@@ -102,6 +103,26 @@ it.each([
     expect(formatViewingAdvice(window, createFormatter())).toBe(expected);
   },
 );
+
+it('gives no direction when the peak was over an hour ago', () => {
+  const window = {
+    peakAt: '2027-01-08T10:45Z',
+    end: '2027-01-08T14:00Z',
+    target: { azimuthDeg: 180, altitudeDeg: 40 },
+    evidence: { kind: 'planet' },
+  };
+
+  expect(formatViewingAdvice(window, createFormatter())).toBeNull();
+});
+
+it('does not attribute a clouded-out score to city light', () => {
+  const item = {
+    observer: { score: 1, skyClass: 'suburban' },
+    window: { caveats: ['clouded'], evidence: { skyClass: 'dark' } },
+  };
+
+  expect(listComparisons(item, createFormatter())).toEqual(['Right here: 1']);
+});
 
 it('gives no hour for a window whose hour is unknown', () => {
   const window = {

@@ -67,6 +67,13 @@ it('marks a window that has ended', async () => {
   );
 });
 
+it('does not list ended windows under "Also today"', async () => {
+  await relaunchOfflineAt('2027-01-10T16:00:00Z');
+
+  expect(await screen.findByText('Already over')).toBeVisible();
+  expect(screen.queryByText('Also today')).toBeNull();
+});
+
 it('keeps the cache through a launch on which the refresh failed', async () => {
   const phone = await launchWithCachedList();
   await phone.setOnline(false);

@@ -44,9 +44,7 @@ export function ForecastList({
   const leadItem = openItems.find(
     ({ window }) => window.verdict !== 'unlikely',
   );
-  const otherItems = [...openItems, ...endedItems].filter(
-    (item) => item !== leadItem,
-  );
+  const otherOpenItems = openItems.filter((item) => item !== leadItem);
   const hasStrongItem = forecast.items.some(
     ({ window }) => window.verdict !== 'unlikely',
   );
@@ -57,10 +55,13 @@ export function ForecastList({
     <FlatList
       ref={listRef}
       testID="forecast-list"
-      data={otherItems}
+      data={[...otherOpenItems, ...endedItems]}
       keyExtractor={({ phenomenon }) => phenomenon.id}
       renderItem={({ item }) => (
-        <ForecastCard item={item} formatter={formatter} onPress={openItem} />
+        <View style={styles.stack}>
+          {item === endedItems[0] && <SectionLabel>Already over</SectionLabel>}
+          <ForecastCard item={item} formatter={formatter} onPress={openItem} />
+        </View>
       )}
       contentContainerStyle={usePageContentStyle()}
       refreshControl={
@@ -73,7 +74,7 @@ export function ForecastList({
         />
       }
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View style={styles.stack}>
           {banner}
           <TimeZoneNote placeName={forecast.place.name} formatter={formatter} />
           {leadItem && (
@@ -90,9 +91,9 @@ export function ForecastList({
               onPress={openItem}
             />
           )}
-          {otherItems.length > 0 && (
+          {otherOpenItems.length > 0 && (
             <SectionLabel>
-              {hasStrongItem ? 'Also today' : 'Long shots nearby'}
+              {leadItem ? 'Also today' : 'Long shots nearby'}
             </SectionLabel>
           )}
         </View>
@@ -102,5 +103,5 @@ export function ForecastList({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
+  stack: { gap: SPACING.md },
 });
