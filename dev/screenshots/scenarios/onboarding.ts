@@ -30,6 +30,11 @@ export const scenarios: Scenario[] = [
         .getByRole('img', { name: 'Map' })
         .click({ position: { x: 190, y: 200 } });
       await captureScreen('place-map');
+      await page.context().setOffline(true);
+      await page
+        .getByRole('img', { name: 'Map' })
+        .click({ position: { x: 120, y: 120 } });
+      await captureScreen('place-map-offline');
       await pressButton(page, 'Use this point');
       await captureScreen('onboarding-notifications');
     },

@@ -53,6 +53,12 @@ export const scenarios: Scenario[] = [
       await captureScreen('phenomenon-factors');
       await scrollToText(page, 'Directions');
       await captureScreen('phenomenon-site');
+      await pressButton(page, 'Back');
+      await page.getByRole('tab', { name: 'Explore' }).click();
+      await page.getByLabel('Search phenomena').fill('snowy owl');
+      await pressButton(page, /Snowy owl/);
+      await waitForText(page, 'Not expected in the next 72 hours');
+      await captureScreen('phenomenon-empty');
     },
   },
   {
@@ -65,7 +71,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('today-empty');
       await page.context().setOffline(true);
       await page.clock.fastForward(23 * HOUR_MS);
-      await scrollToText(page, 'Nearest good chance');
+      await scrollToText(page, 'Already over');
       await captureScreen('today-stale');
     },
   },

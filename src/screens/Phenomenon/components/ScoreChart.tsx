@@ -87,7 +87,8 @@ export function ScoreChart(props: Props): ReactNode {
             x2={plotWidth}
             y1={PLOT_HEIGHT - score}
             y2={PLOT_HEIGHT - score}
-            stroke={colors.border}
+            stroke={colors.textMuted}
+            strokeOpacity={0.6}
             strokeDasharray={[2, 3]}
           />
         ))}

@@ -59,7 +59,7 @@ export function PlaceResults({
     return (
       <Card title="No places found">
         <Text color="textMuted">
-          Try the nearest town, or pick a point on the map.
+          Check the spelling, try the nearest town, or pick a point on the map.
         </Text>
       </Card>
     );
