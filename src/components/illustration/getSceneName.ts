@@ -34,6 +34,10 @@ export const SCENE_OVERRIDES: { scene: SceneName; phenomenonIds: string[] }[] =
     },
     { scene: 'halo', phenomenonIds: ['diamond-dust-halos', 'light-pillars'] },
     {
+      scene: 'partialEclipse',
+      phenomenonIds: ['annular-solar-eclipse', 'partial-solar-eclipse'],
+    },
+    {
       scene: 'moonbow',
       phenomenonIds: [
         'cumberland-falls-moonbow',

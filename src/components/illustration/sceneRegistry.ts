@@ -47,6 +47,7 @@ import { MudVolcanoScene } from './scenes/MudVolcanoScene';
 import { OpticsScene } from './scenes/OpticsScene';
 import { OwlScene } from './scenes/OwlScene';
 import { ParrotScene } from './scenes/ParrotScene';
+import { PartialEclipseScene } from './scenes/PartialEclipseScene';
 import { PenguinScene } from './scenes/PenguinScene';
 import { PerchingBirdScene } from './scenes/PerchingBirdScene';
 import { PlainsHerdScene } from './scenes/PlainsHerdScene';
@@ -84,6 +85,7 @@ export type SceneName =
   | 'moonbow'
   | 'owl'
   | 'parrot'
+  | 'partialEclipse'
   | 'snake'
   | 'trail';
 
@@ -135,6 +137,7 @@ export const SCENES: Record<SceneName, ComponentType> = {
   optics: OpticsScene,
   owl: OwlScene,
   parrot: ParrotScene,
+  partialEclipse: PartialEclipseScene,
   penguin: PenguinScene,
   perchingBird: PerchingBirdScene,
   plainsHerd: PlainsHerdScene,
