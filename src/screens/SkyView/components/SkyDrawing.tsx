@@ -13,8 +13,8 @@ import type { Viewpoint, ViewState } from '../Viewpoint';
 import { GLOW_FILL, GlowGradient } from './GlowGradient';
 
 const GROUND_OPACITY_OVER_CAMERA = 0.35;
-/** In red light, these are as bright as text. */
-const PROMINENT_PAINTS: PaintName[] = ['guide', 'horizon'];
+/** In red light, the other paints take the text color: `adaptColor` is too dim for a point or a thin line. */
+const BACKGROUND_PAINTS: PaintName[] = ['milkyWay', 'moonUnlit', 'ground'];
 const FONT_BY_KIND: Partial<Record<LabelKind, TextProps>> = {
   solarSystem: { fontFamily: TITLE_FONT },
   constellation: { fontFamily: TITLE_FONT, letterSpacing: 2 },
@@ -45,7 +45,7 @@ export function SkyDrawing({
       {shapes.map(({ id, paint, path, strokeWidth }) => {
         const { opacity } = PAINTS[paint];
         const color =
-          themeName === 'redLight' && PROMINENT_PAINTS.includes(paint)
+          themeName === 'redLight' && !BACKGROUND_PAINTS.includes(paint)
             ? colors.text
             : adaptColor(PAINTS[paint].color);
         const isTranslucentGround = isOverCamera && paint === 'ground';
