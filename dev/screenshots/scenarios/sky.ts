@@ -52,6 +52,19 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    conditions: { now: '2027-08-11T09:00:00Z' },
+    timeZone: 'Europe/London',
+    runSteps: async ({ page, captureScreen }) => {
+      await openSkyView(page, 'Bristol');
+      await pressKey(page, 'ArrowDown', 12);
+      await waitForText(page, 'Point your phone at the sky');
+      await captureScreen('sky-ground');
+      await pressKey(page, 'ArrowUp', 16);
+      await selectTarget(page, 'Jupiter');
+      await captureScreen('sky-daylight');
+    },
+  },
+  {
     conditions: { now: '2027-10-05T08:30:00Z' },
     timeZone: 'Pacific/Auckland',
     runSteps: async ({ page, captureScreen }) => {

@@ -1,13 +1,20 @@
 import type { HorizontalPosition } from '@earthshine/domain/astronomy/observerFrame';
+import { getAngleDeg } from '@earthshine/domain/astronomy/vector';
 import type { Formatter } from '@earthshine/domain/format/Formatter';
 import { getCompassPoint } from '@earthshine/domain/geo/compassPoints';
+import type { LocalSky } from '@earthshine/domain/sky/LocalSky';
 import type {
   HorizonCrossing,
   TargetStatus,
 } from '@earthshine/domain/sky/riseAndSet';
-import type { SkyTarget } from '@earthshine/domain/sky/skyTargets';
+import {
+  getSkyTarget,
+  type SkyTarget,
+} from '@earthshine/domain/sky/skyTargets';
 
+const SUN = getSkyTarget('sun');
 const SUN_WARNING = 'Never look straight at the sun.';
+const SUN_WARNING_RADIUS_DEG = 20;
 const DESCRIPTION_BY_BODY_ID: Partial<Record<string, string>> = {
   sun: 'Our star',
   moon: "Earth's moon",
@@ -48,8 +55,27 @@ export function describeNoCrossing({
     : `never ${verb}s here`;
 }
 
+/** `target` must be above the horizon. */
+function listDaylightWarnings(target: SkyTarget, sky: LocalSky): string[] {
+  if (target === SUN) {
+    return [SUN_WARNING];
+  }
+  if (sky.getPosition(SUN).altitudeDeg < 0) {
+    return [];
+  }
+  const warnings = target.id === 'moon' ? [] : ['Daylight hides it.'];
+  const separationDeg = getAngleDeg(
+    sky.getDirection(target),
+    sky.getDirection(SUN),
+  );
+  return separationDeg < SUN_WARNING_RADIUS_DEG
+    ? [...warnings, SUN_WARNING]
+    : warnings;
+}
+
 export function describeGuidance(
   status: TargetStatus,
+  sky: LocalSky,
   formatter: Formatter,
 ): string {
   const { target, position, isAboveHorizon, nextRise } = status;
@@ -59,8 +85,10 @@ export function describeGuidance(
       : `${target.name} ${describeNoCrossing(status)}.`;
   }
   const altitudeDeg = Math.max(0, Math.round(position.altitudeDeg));
-  const sentence = `${target.name} is in the ${getCompassPoint(position.azimuthDeg).name}, ${altitudeDeg}° up.`;
-  return target.id === 'sun' ? `${sentence} ${SUN_WARNING}` : sentence;
+  return [
+    `${target.name} is in the ${getCompassPoint(position.azimuthDeg).name}, ${altitudeDeg}° up.`,
+    ...listDaylightWarnings(target, sky),
+  ].join(' ');
 }
 
 export function describeKind(target: SkyTarget): string {

@@ -73,6 +73,18 @@ it('asks for a figure eight until the compass is accurate', async () => {
   );
 });
 
+it('asks to point at the sky while the phone faces the ground', async () => {
+  const phone = await launchSkyView();
+
+  pointPhone(phone, { azimuthDeg: 90, altitudeDeg: -50 });
+  expect(await screen.findByText('Point your phone at the sky')).toBeVisible();
+
+  pointPhone(phone, { azimuthDeg: 90, altitudeDeg: 0 });
+  await waitFor(() =>
+    expect(screen.queryAllByText(/^Point your phone/).length).toBe(0),
+  );
+});
+
 it('offers dragging on a device without a compass', async () => {
   await launchSkyView(({ orientationSensor }) => {
     orientationSensor.hasCompass = false;

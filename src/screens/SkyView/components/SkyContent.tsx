@@ -8,12 +8,14 @@ import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { MaxFontScaleContext } from '../../../components/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
+import { describeGuidance } from '../skyText';
 import { useCompass } from '../useCompass';
 import { useSkyCamera } from '../useSkyCamera';
 import { useSkyGuidance } from '../useSkyGuidance';
 import { useSkyScene } from '../useSkyScene';
 import { Viewpoint } from '../Viewpoint';
 import { DragModeButton } from './DragModeButton';
+import { GroundHint } from './GroundHint';
 import { SkyCanvas } from './SkyCanvas';
 import { SkyFooter } from './SkyFooter';
 import { SkyHeader } from './SkyHeader';
@@ -64,8 +66,9 @@ export const SkyContent = observer(
       guidedTarget,
       formatter,
     );
+    const followsPhone = !prefersDragging && !compass.isMissing;
     // The camera's image matches the overlay only while the view follows the phone.
-    const showsCamera = camera.isOn && !prefersDragging && !compass.isMissing;
+    const showsCamera = camera.isOn && followsPhone;
 
     function toggleCamera(): void {
       if (showsCamera) {
@@ -115,10 +118,15 @@ export const SkyContent = observer(
             onLayout={({ nativeEvent }) =>
               setClearArea(toRectangle(nativeEvent.layout))
             }
-          />
+          >
+            {followsPhone && !guide && <GroundHint viewpoint={viewpoint} />}
+          </View>
           <SkyFooter
             risings={risings}
-            targetStatus={targetStatus}
+            guidanceText={
+              targetStatus &&
+              describeGuidance(targetStatus, scene.sky, formatter)
+            }
             placeName={fallbackPlace?.name}
             formatter={formatter}
             onTargetPress={setSheetTarget}

@@ -1,5 +1,5 @@
 import type { Formatter } from '@earthshine/domain/format/Formatter';
-import type { Rising, TargetStatus } from '@earthshine/domain/sky/riseAndSet';
+import type { Rising } from '@earthshine/domain/sky/riseAndSet';
 import type { SkyTarget } from '@earthshine/domain/sky/skyTargets';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,14 +8,13 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { Text } from '../../../components/Text';
 import { TimeZoneNote } from '../../../components/TimeZoneNote';
 import { SPACING } from '../../../theme/metrics';
-import { describeGuidance } from '../skyText';
 import { EdgePanel } from './EdgePanel';
 import { RisingList } from './RisingList';
 
 interface Props extends PropsWithChildren {
   risings: Rising[];
   /** Set while the arrow leads to a target. */
-  targetStatus: TargetStatus | undefined;
+  guidanceText: string | undefined;
   /** Set when the sky is that of a chosen place, not of the phone's position. */
   placeName: string | undefined;
   formatter: Formatter;
@@ -26,7 +25,7 @@ interface Props extends PropsWithChildren {
 /** Says where the target is, or else lists the objects about to rise. `children` is a button above either. */
 export function SkyFooter({
   risings,
-  targetStatus,
+  guidanceText,
   placeName,
   formatter,
   onTargetPress,
@@ -45,15 +44,15 @@ export function SkyFooter({
               <TimeZoneNote placeName={placeName} formatter={formatter} />
             </>
           )}
-          {!targetStatus && <SectionLabel>Rising within the hour</SectionLabel>}
+          {!guidanceText && <SectionLabel>Rising within the hour</SectionLabel>}
         </View>
         {children}
       </View>
-      {targetStatus ? (
+      {guidanceText ? (
         <View style={styles.guidance}>
           <Banner
             icon="locate-outline"
-            message={describeGuidance(targetStatus, formatter)}
+            message={guidanceText}
             action={{ label: 'Done', onPress: onGuideEnd }}
           />
         </View>
