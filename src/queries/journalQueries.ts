@@ -71,10 +71,15 @@ function removeDuplicates(phenomena: PhenomenonSummary[]): PhenomenonSummary[] {
   return [...new Map(phenomena.map((item) => [item.id, item])).values()];
 }
 
+interface PhenomenonSuggestions {
+  phenomena: PhenomenonSummary[];
+  hasSearchFailed: boolean;
+}
+
 /** Lists the matches from Today and the journal first, then the catalog's. Offline, Explore's cached results replace the catalog. */
-export function usePhenomenonSuggestions(text: string): PhenomenonSummary[] {
+export function usePhenomenonSuggestions(text: string): PhenomenonSuggestions {
   const { journal, queryClient } = useRuntime();
-  const { data } = useCatalogSearch({ ...EMPTY_FILTERS, text }, true);
+  const { data, isError } = useCatalogSearch({ ...EMPTY_FILTERS, text }, true);
   const searchName = normalizeName(text);
   const filterMatches = (phenomena: PhenomenonSummary[]): PhenomenonSummary[] =>
     removeDuplicates(phenomena).filter(({ name }) =>
@@ -92,5 +97,8 @@ export function usePhenomenonSuggestions(text: string): PhenomenonSummary[] {
     filterMatches(
       listCachedSearches(queryClient).flatMap(({ items }) => items),
     );
-  return removeDuplicates([...ownMatches, ...catalogMatches]);
+  return {
+    phenomena: removeDuplicates([...ownMatches, ...catalogMatches]),
+    hasSearchFailed: isError,
+  };
 }

@@ -98,6 +98,7 @@ export const scenarios: Scenario[] = [
 
       await page.context().setOffline(true);
       await startSighting(page, 'Light pillars');
+      await captureScreen('journal-editor-offline');
       await page.getByRole('radio', { name: 'Sky' }).click();
       await addPhotos(page, [await drawSamplePhoto('#3D4F8F', '#FFA98F')]);
       await pressButton(page, 'Save');
@@ -143,7 +144,10 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Back');
       await page.getByRole('tab', { name: 'Journal' }).click();
       await signIn(page, server.url, email);
+      await waitForText(page, 'Found on this phone');
       await captureScreen('journal-previous-account');
+      await pressButton(page, 'Delete from this phone');
+      await captureScreen('journal-previous-account-delete');
     },
   },
 ];

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorMessage, ErrorText } from '../../components/ErrorText';
@@ -37,6 +38,7 @@ export const JournalEntryScreen = observer(
     const {
       entryId,
       isNew,
+      isRestored,
       hasAccountChanged,
       draft,
       setDraft,
@@ -51,6 +53,8 @@ export const JournalEntryScreen = observer(
     const [hasPressedSave, setPressedSave] = useState(false);
     const errors = validateDraft(draft, clock.getTime());
     const invalidField = findInvalidField(errors);
+    const writeError = saving.error ?? deletion.error;
+    const isRefused = hasPressedSave && invalidField !== undefined;
 
     // An effect, so that `DiscardGuard` is disabled first. Without focus, `goBack` would close the screen above.
     const shouldClose = useIsFocused() && (isFinished || hasAccountChanged);
@@ -95,15 +99,23 @@ export const JournalEntryScreen = observer(
             onPress={saveDraft}
           />
         </PageHeader>
-        <View style={styles.messages}>
-          <ErrorText error={saving.error ?? deletion.error} />
-          {hasPressedSave && invalidField && (
-            <ErrorMessage
-              message={`Not saved yet. Check the ${invalidField}.`}
+        {(writeError || isRefused) && (
+          <View style={styles.error}>
+            <ErrorText error={writeError} />
+            {isRefused && (
+              <ErrorMessage
+                message={`Not saved yet. Check the ${invalidField}.`}
+              />
+            )}
+          </View>
+        )}
+        <PageScrollView>
+          {isRestored && (
+            <Banner
+              icon="create-outline"
+              message="Earthshine closed before you saved. Here's what you had entered."
             />
           )}
-        </View>
-        <PageScrollView>
           <SubjectField
             subject={draft}
             errorMessage={hasPressedSave ? errors.name : null}
@@ -154,5 +166,5 @@ export const JournalEntryScreen = observer(
 );
 
 const styles = StyleSheet.create({
-  messages: { paddingHorizontal: SPACING.lg },
+  error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

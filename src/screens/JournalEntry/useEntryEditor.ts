@@ -26,6 +26,8 @@ type Params = StackParams['JournalEntry'];
 interface EntryEditor {
   entryId: string;
   isNew: boolean;
+  /** True when it opened with the unsaved changes of a stored draft. */
+  isRestored: boolean;
   /** True once its user has signed out, or another has signed in. */
   hasAccountChanged: boolean;
   draft: EntryDraft;
@@ -125,6 +127,7 @@ export function useEntryEditor(params: Params): EntryEditor {
   return {
     entryId,
     isNew,
+    isRestored: hasUnsavedChanges(initialState),
     hasAccountChanged,
     draft: state.draft,
     setDraft: (update) =>

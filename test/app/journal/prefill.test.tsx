@@ -57,3 +57,13 @@ it("suggests Today's catalog entries while offline", async () => {
 
   expect(screen.getByText('Sky · from the catalog')).toBeVisible();
 });
+
+it('says that the catalog search is limited while offline', async () => {
+  const phone = await launchOnboardedApp();
+  await phone.setOnline(false);
+  await openJournal();
+
+  await startSighting('Severn bore');
+
+  expect(screen.getByText(/^Can't search the whole catalog/)).toBeVisible();
+});

@@ -100,5 +100,5 @@ export function EntryList({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm },
+  header: { gap: SPACING.md },
 });

@@ -1,9 +1,11 @@
 import type { PhenomenonSummary } from '@earthshine/domain/catalog/catalogApi';
 import { phenomenonTypeSchema } from '@earthshine/domain/catalog/families';
 import { MAX_SEARCH_LENGTH } from '@earthshine/domain/places/placesApi';
+import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { IconText } from '../../../components/IconText';
 import { ListRow } from '../../../components/ListRow';
@@ -11,6 +13,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { TextField } from '../../../components/TextField';
 import { ICON_BY_TYPE } from '../../../components/TypeIcon';
 import { usePhenomenonSuggestions } from '../../../queries/journalQueries';
+import { useRuntime } from '../../../runtime/RuntimeContext';
 import type { Subject } from '../../../stores/journal/entryDraft';
 import { SPACING } from '../../../theme/metrics';
 import { TYPE_LABELS } from '../../../utils/catalogLabels';
@@ -24,25 +27,36 @@ interface SuggestionsProps {
   onSelect(phenomenon: PhenomenonSummary): void;
 }
 
-function Suggestions({ text, onSelect }: SuggestionsProps): ReactNode {
-  const [searchText] = useDebounce(text, SEARCH_DELAY_MS);
-  const phenomena = usePhenomenonSuggestions(searchText);
-  return (
-    phenomena.length > 0 && (
-      <Card>
-        <SectionLabel>From the catalog</SectionLabel>
-        {phenomena.slice(0, MAX_SUGGESTION_COUNT).map((phenomenon) => (
-          <ListRow
-            key={phenomenon.id}
-            icon={ICON_BY_TYPE[phenomenon.type]}
-            title={phenomenon.name}
-            onPress={() => onSelect(phenomenon)}
+const Suggestions = observer(
+  ({ text, onSelect }: SuggestionsProps): ReactNode => {
+    const { isOnline } = useRuntime().deviceStatus;
+    const [searchText] = useDebounce(text, SEARCH_DELAY_MS);
+    const { phenomena, hasSearchFailed } = usePhenomenonSuggestions(searchText);
+    return (
+      <>
+        {phenomena.length > 0 && (
+          <Card>
+            <SectionLabel>From the catalog</SectionLabel>
+            {phenomena.slice(0, MAX_SUGGESTION_COUNT).map((phenomenon) => (
+              <ListRow
+                key={phenomenon.id}
+                icon={ICON_BY_TYPE[phenomenon.type]}
+                title={phenomenon.name}
+                onPress={() => onSelect(phenomenon)}
+              />
+            ))}
+          </Card>
+        )}
+        {(!isOnline || hasSearchFailed) && (
+          <Banner
+            icon="cloud-offline-outline"
+            message="Can't search the whole catalog right now. You can save any name."
           />
-        ))}
-      </Card>
-    )
-  );
-}
+        )}
+      </>
+    );
+  },
+);
 
 interface Props {
   subject: Subject;
