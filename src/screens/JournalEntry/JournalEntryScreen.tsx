@@ -113,7 +113,7 @@ export const JournalEntryScreen = observer(
           {isRestored && (
             <Banner
               icon="create-outline"
-              message="Earthshine closed before you saved. Here's what you had entered."
+              message="You hadn't saved this yet, so here's what you entered."
             />
           )}
           <SubjectField

@@ -1,4 +1,4 @@
-// The fixed colors of the sky drawing. Pass each through the theme's `adaptColor`.
+// The fixed colors of the sky drawing. Red light adapts or replaces each.
 import type {
   LabelKind,
   PaintName,

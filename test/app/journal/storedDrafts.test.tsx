@@ -52,7 +52,7 @@ describe('after the app is terminated', () => {
     await phone.relaunchApp();
 
     expect(await screen.findByDisplayValue('Faint and white')).toBeVisible();
-    expect(screen.getByText(/closed before you saved/)).toBeVisible();
+    expect(screen.getByText(/^You hadn't saved this/)).toBeVisible();
     expect(screen.getByText('1 of 10')).toBeVisible();
     expect(listPhoneFiles(phone)).toHaveLength(1);
   });

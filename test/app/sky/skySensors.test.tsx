@@ -160,7 +160,7 @@ it('leads to Settings when a refused camera is switched on', async () => {
   const phone = await launchSkyView(refuseCamera);
 
   await pressButton('Camera');
-  await pressButton('Open Settings');
+  await pressButton('Settings');
 
   expect(phone.services.system.openSettings).toHaveBeenCalled();
 });

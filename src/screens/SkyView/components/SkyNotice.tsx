@@ -41,7 +41,7 @@ export function SkyNotice({ compass, camera }: Props): ReactNode {
         <Banner
           icon="camera-outline"
           message="The camera is off for Earthshine."
-          action={{ label: 'Open Settings', onPress: system.openSettings }}
+          action={{ label: 'Settings', onPress: system.openSettings }}
         />
       );
     }
