@@ -34,6 +34,14 @@ export function isRefusal(error: unknown): boolean {
   );
 }
 
+/** Returns true when the request timed out or the connection failed. */
+export function isNetworkError(error: unknown): boolean {
+  return (
+    error instanceof RequestError &&
+    ['timeout', 'unreachable'].includes(error.code)
+  );
+}
+
 /** On Android, React Native reports a timeout as a network error, with OkHttp's message in `responseText`. */
 function isTimeout({ code, request }: AxiosError): boolean {
   return code === 'ETIMEDOUT' || request?.responseText === 'timeout';

@@ -54,6 +54,7 @@ export function SignInScreen({
         {step === 'code' && (
           <CodeStep
             email={email}
+            onChangeEmail={() => setStep('method')}
             onSignedIn={
               passkeys.isSupported()
                 ? () => setStep('passkey')

@@ -49,6 +49,35 @@ it('says that a code is wrong five times, and then that it is exhausted', async 
   expect(await screen.findByText(/Too many wrong tries/)).toBeVisible();
 });
 
+it('empties the field after a wrong code', async () => {
+  await typeText('6-digit code', createWrongCode(await requestCode(), 1));
+  await screen.findByText(/That code isn't right/);
+
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+it('submits the same code on "Try again" after a network error', async () => {
+  const code = await requestCode();
+  phone.network.dropsRequest = () => true;
+  await typeText('6-digit code', code);
+  await screen.findByText(/Can't reach Earthshine/);
+
+  phone.network.dropsRequest = () => false;
+  await pressButton('Try again');
+
+  expect(await screen.findByText("You're signed in")).toBeVisible();
+});
+
+it('returns from the code to a mistyped address', async () => {
+  await requestCode('aad@example.com');
+
+  await pressButton('Use another address');
+
+  expect(screen.getByLabelText('Email address')).toHaveDisplayValue(
+    'aad@example.com',
+  );
+});
+
 it('announces a wrong code to a screen reader', async () => {
   const code = await requestCode();
 
@@ -93,6 +122,16 @@ it.each([
   await pressButton('Email me a code');
 
   expect(await screen.findByText(message)).toBeVisible();
+});
+
+it("removes a failed request's message when the address changes", async () => {
+  await typeText('Email address', 'ada@nowhere.invalid');
+  await pressButton('Email me a code');
+  await screen.findByText(/couldn't send the email/);
+
+  await typeText('Email address', DEFAULT_EMAIL);
+
+  expect(screen.queryByText(/couldn't send the email/)).toBeNull();
 });
 
 it('signs in with the passkey that was offered after a code', async () => {

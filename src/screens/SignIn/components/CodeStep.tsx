@@ -8,6 +8,7 @@ import { INVALID_CODE_MESSAGE } from '@earthshine/domain/account/codeMessages';
 import { SECOND_MS } from '@earthshine/domain/time/durations';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { isRefusal, isNetworkError } from '../../../api/client';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ErrorText } from '../../../components/ErrorText';
@@ -23,10 +24,15 @@ import { describeError } from '../../../utils/describeError';
 
 interface Props {
   email: string;
+  onChangeEmail(): void;
   onSignedIn(): void;
 }
 
-export function CodeStep({ email, onSignedIn }: Props): ReactNode {
+export function CodeStep({
+  email,
+  onChangeEmail,
+  onSignedIn,
+}: Props): ReactNode {
   const { clock } = useServices();
   const now = useNow(SECOND_MS);
   const signIn = useCodeSignIn();
@@ -36,6 +42,15 @@ export function CodeStep({ email, onSignedIn }: Props): ReactNode {
   const [sentAt, setSentAt] = useState(now);
   const waitSeconds =
     RESEND_DELAY_SECONDS - Math.floor((now - sentAt) / SECOND_MS);
+  const canRetry = errorMessage !== null && isNetworkError(signIn.error);
+
+  function handleSignInError(error: Error): void {
+    setErrorMessage(describeError(error));
+    // Editing a refused code can submit it again, which uses another of its tries.
+    if (isRefusal(error)) {
+      setText('');
+    }
+  }
 
   function submitCode(codeText: string): void {
     const code = codeSchema.safeParse(codeText).data;
@@ -43,10 +58,7 @@ export function CodeStep({ email, onSignedIn }: Props): ReactNode {
     if (code && !signIn.isPending) {
       signIn.mutate(
         { email, code },
-        {
-          onSuccess: () => onSignedIn(),
-          onError: (error) => setErrorMessage(describeError(error)),
-        },
+        { onSuccess: () => onSignedIn(), onError: handleSignInError },
       );
     }
   }
@@ -92,7 +104,7 @@ export function CodeStep({ email, onSignedIn }: Props): ReactNode {
           onChangeText={changeText}
         />
         <Button
-          label="Continue"
+          label={canRetry ? 'Try again' : 'Continue'}
           isBusy={signIn.isPending}
           onPress={() => submitCode(text)}
         />
@@ -112,6 +124,11 @@ export function CodeStep({ email, onSignedIn }: Props): ReactNode {
         />
       )}
       <ErrorText error={codeRequest.error} />
+      <Button
+        variant="link"
+        label="Use another address"
+        onPress={onChangeEmail}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { emailSchema } from '@earthshine/domain/account/accountApi';
 import { INVALID_EMAIL_MESSAGE } from '@earthshine/domain/account/codeMessages';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { isNetworkError } from '../../../api/client';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ErrorText } from '../../../components/ErrorText';
@@ -32,6 +33,8 @@ export function MethodStep({
   const [text, setText] = useState(initialEmail);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const email = emailSchema.safeParse(text).data;
+  const requestError =
+    codeRequest.variables === email ? codeRequest.error : null;
 
   function requestCode(): void {
     setIsSubmitted(true);
@@ -47,8 +50,8 @@ export function MethodStep({
           Keep what you've seen
         </Text>
         <Text>
-          Back up your journal and places, and have them on every phone. New
-          here? Your first code creates your account.
+          Back up your journal, places and alerts, and have them on every phone.
+          New here? Your first code creates your account.
         </Text>
       </Card>
       <Card>
@@ -65,9 +68,9 @@ export function MethodStep({
           onChangeText={setText}
           onSubmitEditing={requestCode}
         />
-        <ErrorText error={codeRequest.error} />
+        <ErrorText error={requestError} />
         <Button
-          label="Email me a code"
+          label={isNetworkError(requestError) ? 'Try again' : 'Email me a code'}
           icon="mail-outline"
           isBusy={codeRequest.isPending}
           isDisabled={passkeySignIn.isPending}
