@@ -25,12 +25,15 @@ import {
 export const DeletionScreen = observer(
   ({ navigation }: StackScreenProps<'Deletion'>): ReactNode => {
     const { session, account } = useRuntime();
-    const [confirmation, setConfirmation] = useState('');
+    const [confirmation, setConfirmation] = useState(
+      session.isDeletionPending ? DELETION_CONFIRMATION : '',
+    );
     const deletion = useMutation({
       mutationFn: () => account.deleteEverything(),
     });
     const { consequences } = DELETION_TEXT_BY_SCOPE[account.deletionScope];
     const email = session.user?.email;
+    const isAwaitingRetry = session.isDeletionPending && !deletion.isPending;
 
     return (
       <Page>
@@ -66,23 +69,23 @@ export const DeletionScreen = observer(
             <TextField
               label={`Type ${DELETION_CONFIRMATION} to confirm`}
               value={confirmation}
+              readOnly={session.isDeletionPending}
               autoCapitalize="characters"
               autoComplete="off"
               autoCorrect={false}
               onChangeText={setConfirmation}
             />
-            {deletion.isError && (
+            {isAwaitingRetry && (
+              <ErrorMessage message={DELETION_PENDING_MESSAGE} />
+            )}
+            {deletion.isError && !isAwaitingRetry && (
               <ErrorMessage
-                message={
-                  session.isDeletionPending
-                    ? DELETION_PENDING_MESSAGE
-                    : `Nothing has been deleted yet. ${describeError(deletion.error)}`
-                }
+                message={`Nothing has been deleted yet. ${describeError(deletion.error)}`}
               />
             )}
             <Button
               variant="danger"
-              label="Delete everything"
+              label={isAwaitingRetry ? 'Try again' : 'Delete everything'}
               icon="trash-outline"
               isDisabled={!isDeletionConfirmed(confirmation)}
               isBusy={deletion.isPending}

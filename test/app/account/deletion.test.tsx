@@ -79,6 +79,19 @@ it.each([
   expect(await countUsers()).toBe(0);
 });
 
+it('offers "Try again" when a pending deletion is reopened', async () => {
+  const phone = await launchProfile(signInPhone);
+  await screen.findByText(/No passkeys yet/);
+  phone.network.dropsRequest = isDeletionRequest;
+  await confirmDeletion();
+  await screen.findByText(/Your deletion isn't confirmed yet/);
+  await pressButton('Back');
+
+  await pressButton('Delete my account and data');
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
+});
+
 describe('after a plain 401', () => {
   let phone;
 
