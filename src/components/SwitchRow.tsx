@@ -6,6 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
+import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
 const THUMB_SIZE = 24;
@@ -13,13 +14,18 @@ const THUMB_TRAVEL = 20;
 
 interface Props extends PropsWithChildren {
   label: string;
+  hint?: string;
   isOn: boolean;
   onChange(isOn: boolean): void;
 }
 
-/** `children` and a switch, as one touch target. Unlike the system switch, it follows the red light theme. */
+/**
+ * A switch beside `children`, or else beside `label` and `hint`, as one touch target.
+ * Unlike the system switch, it follows the red light theme.
+ */
 export function SwitchRow({
   label,
+  hint,
   isOn,
   onChange,
   children,
@@ -37,11 +43,14 @@ export function SwitchRow({
     <Touchable
       role="switch"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        {children ?? <ListRow title={label} subtitle={hint} />}
+      </View>
       <View style={[styles.track, isOn && styles.activeTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
@@ -61,7 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: 1,
     paddingRight: 1 + THUMB_TRAVEL,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceVariant,
   },

@@ -42,7 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE + SPACING.xs,
     padding: SPACING.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     borderRadius: RADIUS.input,
     backgroundColor: colors.surface,
     color: colors.text,

@@ -36,10 +36,20 @@ it.each(Object.values(THEMES))(
         [text, textMuted],
         [...colors.heroGradient, colors.surfaceVariant],
       ),
+      ...listPairs([danger], colors.heroGradient),
       [text, colors.secondaryButton],
       [colors.primaryButtonText, colors.primaryButton],
     ];
 
     expect(pairs.filter((pair) => getContrast(pair) < 4.5)).toEqual([]);
+  },
+);
+
+it.each(Object.values(THEMES))(
+  "keeps the contrast of a control's border at 3 in the $name theme",
+  ({ colors }) => {
+    expect(
+      getContrast([colors.controlBorder, colors.surface]),
+    ).toBeGreaterThanOrEqual(3);
   },
 );
