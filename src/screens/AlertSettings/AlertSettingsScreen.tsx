@@ -39,7 +39,7 @@ export const AlertSettingsScreen = observer(
               {(!isOnline || error) && (
                 <Banner
                   icon="cloud-offline-outline"
-                  message="No connection. Changes are kept on this phone and sent later."
+                  message="Can't reach Earthshine. Changes are kept on this phone and sent later."
                 />
               )}
               <MainSwitchCard prefs={prefs} />

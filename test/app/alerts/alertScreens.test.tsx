@@ -6,7 +6,10 @@ import {
 } from '@testing-library/react-native';
 import { saveFollow } from '../../../src/api/alerts';
 import { FakePushGateway } from '../../fakes/FakePushGateway';
-import { loadHeadlessRuntime } from '../../support/app/accountActions';
+import {
+  launchProfile,
+  loadHeadlessRuntime,
+} from '../../support/app/accountActions';
 import {
   advanceTime,
   createFollowingPhone,
@@ -45,13 +48,17 @@ async function createAlertedPhone() {
   return phone;
 }
 
-async function startQuietHoursAtNoon() {
+async function pickQuietStart(clockTime) {
   await pressButton(/^Quiet hours/);
   await fireEventAsync(
     await screen.findByTestId('date-picker'),
     'change',
-    Date.parse('2000-01-01T12:00:00Z'),
+    Date.parse(`2000-01-01T${clockTime}:00Z`),
   );
+}
+
+async function startQuietHoursAtNoon() {
+  await pickQuietStart('12:00');
   await pressButton('Done');
 }
 
@@ -209,6 +216,15 @@ describe('Alerts settings', () => {
     );
 
     await waitForSavedPrefs({ radius_km: 400 });
+  });
+
+  it('refuses quiet hours that start when they end', async () => {
+    await launchProfile();
+    await pressButton('Alerts');
+
+    await pickQuietStart('07:00');
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });
 
   it.each([

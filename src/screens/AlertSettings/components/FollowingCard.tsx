@@ -53,11 +53,12 @@ export const FollowingCard = observer(
               <TypeIcon type={phenomenon.type} family={phenomenon.family} />
               <View style={styles.name}>
                 <Text variant="heading">{phenomenon.name}</Text>
-                {!canReachVerdict(phenomenon, minVerdict) && (
-                  <Text variant="caption" color="textMuted">
-                    {`No alerts: it never rates “${VERDICT_LABELS[minVerdict]}”`}
-                  </Text>
-                )}
+                {phenomenon.bestVerdict &&
+                  !canReachVerdict(phenomenon, minVerdict) && (
+                    <Text variant="caption" color="textMuted">
+                      {`No alerts: “${VERDICT_LABELS[phenomenon.bestVerdict]}” at best`}
+                    </Text>
+                  )}
               </View>
             </Touchable>
             <Button

@@ -6,11 +6,10 @@ import {
 } from '@earthshine/domain/alerts/alertPrefs';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 
-const SUBTITLE_BY_KIND: Record<AlertKind, string> = {
+const HINT_BY_KIND: Record<AlertKind, string> = {
   seasonOpening: 'Once a season',
   windowApproaching: 'Two hours before it starts',
   rareNearby: "Even if you don't follow it",
@@ -28,6 +27,7 @@ export function KindsCard({
         <SwitchRow
           key={kind}
           label={ALERT_KIND_LABELS[kind]}
+          hint={HINT_BY_KIND[kind]}
           isOn={kinds.includes(kind)}
           onChange={(isOn) =>
             alerts.updatePrefs({
@@ -36,12 +36,7 @@ export function KindsCard({
                 : kinds.filter((other) => other !== kind),
             })
           }
-        >
-          <ListRow
-            title={ALERT_KIND_LABELS[kind]}
-            subtitle={SUBTITLE_BY_KIND[kind]}
-          />
-        </SwitchRow>
+        />
       ))}
     </Card>
   );

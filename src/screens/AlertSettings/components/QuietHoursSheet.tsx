@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ChipGroup, SelectableChip } from '../../../components/Chip';
-import { ListRow } from '../../../components/ListRow';
+import { ErrorMessage } from '../../../components/ErrorText';
 import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { ThemedDatePicker } from '../../../components/ThemedDatePicker';
@@ -38,14 +38,15 @@ export function QuietHoursSheet({
   const [selectedField, setSelectedField] =
     useState<keyof QuietHours>('quietStart');
   const { quietStart, quietEnd } = draft;
+  const isEmptyRange = isOn && quietStart === quietEnd;
   return (
     <Sheet title="Quiet hours" onClose={onClose}>
-      <SwitchRow label="Hold alerts" isOn={isOn} onChange={setIsOn}>
-        <ListRow
-          title="Hold alerts"
-          subtitle="They arrive afterwards, if there's still something to see."
-        />
-      </SwitchRow>
+      <SwitchRow
+        label="Hold alerts"
+        hint="They arrive afterwards, if there's still something to see."
+        isOn={isOn}
+        onChange={setIsOn}
+      />
       {isOn && (
         <View style={styles.picker}>
           <ChipGroup>
@@ -72,8 +73,10 @@ export function QuietHoursSheet({
           />
         </View>
       )}
+      {isEmptyRange && <ErrorMessage message="Choose two different times." />}
       <Button
         label="Done"
+        isDisabled={isEmptyRange}
         onPress={() => {
           onConfirm(isOn ? { quietStart, quietEnd } : NO_QUIET_HOURS);
           onClose();
