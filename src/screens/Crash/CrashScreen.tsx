@@ -3,10 +3,12 @@ import type { FallbackProps } from 'react-error-boundary';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Page, PageScrollView } from '../../components/Page';
+import { PageHeader } from '../../components/PageHeader';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
     <Page>
+      <PageHeader title="Earthshine" />
       <PageScrollView>
         <EmptyState
           scene="cloud"

@@ -2,6 +2,7 @@ import type { PasskeySummary } from '@earthshine/domain/account/accountApi';
 import type { Formatter } from '@earthshine/domain/format/Formatter';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -66,6 +67,7 @@ export const PasskeyCard = observer((): ReactNode => {
             label="Remove"
             accessibilityLabel={`Remove passkey ${passkey.name}`}
             isDisabled={removal.isPending}
+            style={styles.remove}
             onPress={() => setIdToRemove(passkey.id)}
           />
         </ListRow>
@@ -98,4 +100,8 @@ export const PasskeyCard = observer((): ReactNode => {
       )}
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  remove: { paddingHorizontal: 0 },
 });
