@@ -1,8 +1,7 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import {
   addVirtualAuthenticator,
   enterLatestCode,
-  requestCode,
 } from '../../browser/accountActions';
 import {
   completeOnboarding,
@@ -11,6 +10,7 @@ import {
   waitForText,
 } from '../../browser/pageActions';
 import type { Scenario } from '../scenario';
+import { signIn } from '../steps/signIn';
 
 export const scenarios: Scenario[] = [
   {
@@ -26,13 +26,16 @@ export const scenarios: Scenario[] = [
 
       await pressButton(page, 'Sign in');
       await captureScreen('sign-in');
+      await page.getByLabel('Email address').fill('marisol@example,com');
+      await pressButton(page, 'Email me a code');
+      await captureScreen('sign-in-invalid');
       await page.context().setOffline(true);
       await page.getByLabel('Email address').fill(email);
       await pressButton(page, 'Email me a code');
       await scrollToText(page, "Can't reach Earthshine");
       await captureScreen('sign-in-offline');
       await page.context().setOffline(false);
-      await requestCode(page, email);
+      await pressButton(page, 'Try again');
       await page.getByLabel('6-digit code').fill('123456');
       await waitForText(page, "That code isn't right");
       await captureScreen('sign-in-code-error');
@@ -41,6 +44,11 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Create a passkey');
       await waitForText(page, 'Added Jan 8');
       await captureScreen('profile');
+      await pressButton(page, /^Remove passkey/);
+      await captureScreen('profile-remove-passkey');
+      await pressButton(page, 'Remove passkey');
+      await scrollToText(page, 'No passkeys yet');
+      await captureScreen('profile-no-passkeys');
 
       await pressButton(page, 'Privacy');
       await captureScreen('privacy');
@@ -64,9 +72,17 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Delete my account and data');
       await page.getByLabel('Type DELETE to confirm').fill('DELETE');
       await pressButton(page, 'Delete everything');
+      await scrollToText(page, 'Nothing has been deleted yet');
       await captureScreen('deletion-offline');
       await page.context().setOffline(false);
+      await page.route('**/account', (route) => route.abort());
       await pressButton(page, 'Delete everything');
+      await scrollToText(page, "Your deletion isn't confirmed yet");
+      await captureScreen('deletion-error');
+      // The app retries a pending deletion on reconnection.
+      await page.context().setOffline(true);
+      await page.unroute('**/account');
+      await page.context().setOffline(false);
       await waitForText(page, 'Your account is deleted');
       await captureScreen('deletion-done');
 
@@ -75,15 +91,20 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    conditions: {},
+    conditions: { now: '2027-01-08T21:00:00Z' },
     timeZone: 'Europe/London',
-    runSteps: async ({ page, captureScreen }) => {
+    runSteps: async ({ page, server, captureScreen }) => {
       await completeOnboarding(page, 'Bristol');
       await pressButton(page, 'Profile & data');
       await pressButton(page, 'Delete my account and data');
       await captureScreen('deletion-guest');
 
-      await pressButton(page, 'Back');
+      await signIn(page, server.url, `${randomUUID()}@example.com`);
+      server.conditions.setOverrides({ now: '2027-06-01T12:00:00Z' });
+      await page.reload();
+      await waitForText(page, 'Your session has ended');
+      await captureScreen('sign-in-expired');
+
       await pressButton(page, 'Back');
       await page.getByRole('tab', { name: 'Journal' }).click();
       // The locale stand-in calls this method while the editor renders.

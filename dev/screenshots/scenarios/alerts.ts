@@ -64,12 +64,14 @@ export const scenarios: Scenario[] = [
       await captureScreen('alert-settings-following');
       await pressButton(page, /^Quiet hours/);
       await captureScreen('alert-quiet-hours');
+      await page.getByLabel('From: time').fill('07:00');
+      await captureScreen('alert-quiet-hours-invalid');
       await pressButton(page, 'Close');
       await pressButton(page, /^Distance/);
       await captureScreen('alert-distance');
       await pressButton(page, 'Close');
       await page.context().setOffline(true);
-      await scrollToText(page, 'No connection');
+      await scrollToText(page, 'Changes are kept');
       await captureScreen('alert-settings-offline');
       await pressButton(page, 'Back');
       await pressButton(page, 'Back');
