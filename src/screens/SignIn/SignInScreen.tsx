@@ -6,6 +6,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import type { SignInReason, StackScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/AppServices';
 import { CodeStep } from './components/CodeStep';
+import { IntroCard } from './components/IntroCard';
 import { MethodStep } from './components/MethodStep';
 import { PasskeyOffer } from './components/PasskeyOffer';
 
@@ -25,6 +26,7 @@ export function SignInScreen({
   const [email, setEmail] = useState(route.params?.email ?? '');
   const [step, setStep] = useState<'method' | 'code' | 'passkey'>('method');
   const reason = route.params?.reason;
+  const hasAccount = route.params?.email !== undefined;
 
   useBackButton(() => setStep('method'), step === 'code');
 
@@ -41,6 +43,7 @@ export function SignInScreen({
             message={NOTICE_BY_REASON[reason]}
           />
         )}
+        {step === 'method' && !hasAccount && <IntroCard />}
         {step === 'method' && (
           <MethodStep
             initialEmail={email}

@@ -35,7 +35,7 @@ export const AccountCard = observer((): ReactNode => {
       </Text>
       <Text>
         {email ??
-          'Sign in to back up your journal, places and alerts, and have them on every phone.'}
+          'Sign in to back up and sync your journal, places and alerts.'}
       </Text>
       <ErrorText error={finalSync.error ?? signOut.error} />
       {email ? (

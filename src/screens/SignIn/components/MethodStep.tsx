@@ -6,8 +6,6 @@ import { isNetworkError } from '../../../api/client';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ErrorText } from '../../../components/ErrorText';
-import { Illustration } from '../../../components/illustration/Illustration';
-import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import {
   usePasskeySignIn,
@@ -45,15 +43,6 @@ export function MethodStep({
 
   return (
     <>
-      <Card isHero media={<Illustration scene="earthshine" height={120} />}>
-        <Text variant="title" role="heading">
-          Keep what you've seen
-        </Text>
-        <Text>
-          Back up your journal, places and alerts, and have them on every phone.
-          New here? Your first code creates your account.
-        </Text>
-      </Card>
       <Card>
         <TextField
           label="Email address"
