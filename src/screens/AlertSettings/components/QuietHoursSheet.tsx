@@ -9,6 +9,7 @@ import { ErrorMessage } from '../../../components/ErrorText';
 import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { ThemedDatePicker } from '../../../components/ThemedDatePicker';
+import { SPACING } from '../../../theme/metrics';
 import { fromClockTime, toClockTime } from '../clockTime';
 
 const FIELDS = ['quietStart', 'quietEnd'] as const;
@@ -39,8 +40,22 @@ export function QuietHoursSheet({
     useState<keyof QuietHours>('quietStart');
   const { quietStart, quietEnd } = draft;
   const isEmptyRange = isOn && quietStart === quietEnd;
+  const footer = (
+    <View style={styles.footer}>
+      {isEmptyRange && <ErrorMessage message="Choose two different times." />}
+      <Button
+        label="Done"
+        isDisabled={isEmptyRange}
+        onPress={() => {
+          onConfirm(isOn ? { quietStart, quietEnd } : NO_QUIET_HOURS);
+          onClose();
+        }}
+      />
+    </View>
+  );
+
   return (
-    <Sheet title="Quiet hours" onClose={onClose}>
+    <Sheet title="Quiet hours" footer={footer} onClose={onClose}>
       <SwitchRow
         label="Hold alerts"
         hint="They arrive afterwards, if there's still something to see."
@@ -73,19 +88,11 @@ export function QuietHoursSheet({
           />
         </View>
       )}
-      {isEmptyRange && <ErrorMessage message="Choose two different times." />}
-      <Button
-        label="Done"
-        isDisabled={isEmptyRange}
-        onPress={() => {
-          onConfirm(isOn ? { quietStart, quietEnd } : NO_QUIET_HOURS);
-          onClose();
-        }}
-      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   picker: { alignItems: 'center' },
+  footer: { gap: SPACING.sm },
 });
