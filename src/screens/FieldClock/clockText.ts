@@ -50,5 +50,5 @@ export function describeStation(
     station.distanceKm < 1
       ? `within ${formatter.formatDistance(1)}`
       : formatter.formatDisplacement(station);
-  return `Tides at ${station.name}, ${location}.\nNot for navigation.`;
+  return `Tides at ${station.name}, ${location}. Not\u00A0for\u00A0navigation.`;
 }
