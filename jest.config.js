@@ -11,6 +11,8 @@ module.exports = {
     'node_modules/(?!(@?react-native|@react-navigation|@gorhom|mobx|uuid|supercluster|kdbush|react-error-boundary|standard-navigation))',
     '/lib/commonjs/',
   ],
+  // Each read of a global is slow in Jest's VM context, and React reads these for each element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
   maxWorkers: 2,
   testTimeout: 60_000,
 };
