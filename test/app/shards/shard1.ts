@@ -1,0 +1,3 @@
+import { describeShard } from '../../support/app/describeShard';
+
+describeShard(1);
