@@ -19,6 +19,32 @@ interface FixedSkyTarget extends Omit<FixedSkyObject, 'kind'> {
 /** Anything that Sky view can name and lead to. */
 export type SkyTarget = SolarSystemObject | FixedSkyTarget;
 
+const ALIASES_BY_ID: Partial<Record<string, string[]>> = {
+  venus: ['Evening Star', 'Morning Star'],
+  polaris: ['North Star', 'Pole Star'],
+  sirius: ['Dog Star'],
+  'rigil-kentaurus': ['Alpha Centauri'],
+  alnilam: ["Orion's Belt"],
+  'ursa-major': ['Great Bear', 'Plough'],
+  'ursa-minor': ['Little Bear'],
+  'andromeda-galaxy': ['M31'],
+  'beehive-cluster': ['M44'],
+  'hercules-cluster': ['M13'],
+  'lagoon-nebula': ['M8'],
+  'orion-nebula': ['M42'],
+  pleiades: ['M45', 'Seven Sisters'],
+  'ptolemy-cluster': ['M7'],
+  'triangulum-galaxy': ['M33'],
+};
+
+/** Each follows a stem such as "Perseid". */
+const SHOWER_NAME_SUFFIXES = [
+  ' radiant',
+  ' meteors',
+  ' meteor shower',
+  's meteor shower',
+];
+
 /** Returns "berenices-hair" for "Berenice's Hair", and "bootes" for "Boötes". */
 function toSlug(text: string): string {
   return text
@@ -76,19 +102,29 @@ export function isStarFainterThan(
   return target.kind === 'star' && target.magnitude! > magnitude;
 }
 
-/** Returns the targets with a word that starts with `searchText`, an exact match first. */
+function listNames(target: SkyTarget): string[] {
+  switch (target.kind) {
+    case 'constellation':
+      return [target.name, target.englishName!];
+    case 'radiant':
+      return SHOWER_NAME_SUFFIXES.map((suffix) =>
+        target.name.replace(' radiant', suffix),
+      );
+    default:
+      return [target.name];
+  }
+}
+
+/** Returns the targets with a word that starts with `searchText`: an exact match first, and aliases last. */
 export function searchSkyTargets(searchText: string): SkyTarget[] {
-  const searchSlug = toSlug(searchText);
-  const matches = SKY_TARGETS.filter((target) => {
-    const alias = target.kind === 'constellation' ? target.englishName : '';
-    // A shower is known by its plural: "Perseids" for "Perseid radiant".
-    const showerName = target.name.replace(' radiant', 's');
-    return `-${toSlug(`${target.name} ${showerName} ${alias}`)}`.includes(
-      `-${searchSlug}`,
-    );
-  });
+  const searchSlug = toSlug(searchText).replace(/^the-/, '');
+  const isMatch = (name: string): boolean =>
+    `-${toSlug(name)}`.includes(`-${searchSlug}`);
   return [
-    ...matches.filter(({ id }) => id === searchSlug),
-    ...matches.filter(({ id }) => id !== searchSlug),
+    ...new Set([
+      ...SKY_TARGETS.filter(({ id }) => id === searchSlug),
+      ...SKY_TARGETS.filter((target) => listNames(target).some(isMatch)),
+      ...SKY_TARGETS.filter(({ id }) => ALIASES_BY_ID[id]?.some(isMatch)),
+    ]),
   ];
 }
