@@ -22,13 +22,15 @@ import {
   type IndexedTerritory,
   listTerritorySites,
 } from './territories';
-import { TextIndex, type TextMatch } from './TextIndex';
+import { RELEVANCE_BY_FIELD, TextIndex, type TextMatch } from './TextIndex';
 import { listUpcomingEclipses } from './upcomingEclipses';
 
 const FILLER_WORDS =
-  'go holiday safari things time tour tours travel trip vacation visit'.split(
+  'go holiday me nearby safari things time tour tours travel trip vacation visit'.split(
     ' ',
   );
+
+const YEAR_PATTERN = /^20\d\d$/;
 
 /** A null or empty field allows anything. */
 interface Filters {
@@ -65,7 +67,29 @@ function omitWords(words: string[], omittedWords: string[]): string[] {
 
 /** A lone word stays, because it can be the beginning of another. */
 function omitFillerWords(words: string[]): string[] {
-  return words.length > 1 ? omitWords(words, FILLER_WORDS) : words;
+  return words.length > 1
+    ? omitWords(words, FILLER_WORDS).filter((word) => !YEAR_PATTERN.test(word))
+    : words;
+}
+
+/** When `terms` are an entry's name, a description must have them as a phrase, so that "northern lights" does not find "first light in northern Sulawesi". */
+function omitIncidentalMatches(
+  matches: TextMatch[],
+  terms: string[],
+): TextMatch[] {
+  const phrase = terms.join(' ');
+  const isName =
+    terms.length > 1 &&
+    matches.some(
+      ({ phenomenon }) => listTerms(phenomenon.name).join(' ') === phrase,
+    );
+  return isName
+    ? matches.filter(
+        ({ phenomenon, relevance }) =>
+          relevance !== RELEVANCE_BY_FIELD.description ||
+          listTerms(phenomenon.description).join(' ').includes(phrase),
+      )
+    : matches;
 }
 
 /** Represents a territory by the median, southernmost and northernmost of its sites. */
@@ -229,7 +253,7 @@ export class CatalogSearch {
     subjectWords,
     territoryWords,
   }: ParsedText): TextMatch[] {
-    return [
+    const matches = [
       ...this.textIndex
         .findMatches([...subjectWords, ...territoryWords])
         .filter(({ sites }) => sites.length > 0),
@@ -237,5 +261,6 @@ export class CatalogSearch {
         .findMatches(subjectWords)
         .filter(({ phenomenon }) => phenomenon.sites.length === 0),
     ];
+    return omitIncidentalMatches(matches, subjectWords.map(toSearchTerm));
   }
 }

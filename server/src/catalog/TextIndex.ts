@@ -10,7 +10,7 @@ import {
 import { listRegionNames } from './territories';
 
 /** A family outweighs a name, so that "volcano" finds Stromboli before the volcano azaleas. */
-const RELEVANCE_BY_FIELD: Record<string, number> = {
+export const RELEVANCE_BY_FIELD: Record<string, number> = {
   family: 1,
   country: 1,
   topic: 1,

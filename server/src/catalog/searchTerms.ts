@@ -21,6 +21,7 @@ const TERM_BY_VARIANT = new Map([
   ['colour', 'color'],
   ['colours', 'color'],
   ['grey', 'gray'],
+  ['xmas', 'christmas'],
 ]);
 
 const SYNONYMS_BY_FAMILY: Partial<Record<Family, string>> = {

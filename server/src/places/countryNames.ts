@@ -10,6 +10,7 @@ const ALIASES_BY_COUNTRY_CODE: Record<string, string[]> = {
   CZ: ['czech republic'],
   GB: ['uk', 'britain', 'great britain'],
   NL: ['holland'],
+  NZ: ['nz'],
   TR: ['turkey'],
   US: ['usa', 'united states of america'],
 };

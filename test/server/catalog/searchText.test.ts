@@ -39,6 +39,7 @@ for (const [q, expectedName] of [
   ['the Great Migration', /Mara River/],
   ['turtles hatching', /hatchling/],
   ['glow worms', /glowworm caves/],
+  ['xmas island crabs', /red crab/],
   ['Costa Ri', /Tortuguero/],
 ]) {
   it(`finds ${expectedName} for "${q}"`, async () => {
@@ -53,6 +54,9 @@ for (const [first, second] of [
   ['fireflies', 'firefly'],
   ['geese', 'goose'],
   ['flamingoes', 'flamingo'],
+  ['eclipse 2028', 'eclipse'],
+  ['whales near me', 'whales'],
+  ['NZ', 'New Zealand'],
 ]) {
   it(`gives the same results for "${first}" and "${second}"`, async () => {
     const items = await searchItems({ q: first });
@@ -67,6 +71,12 @@ it("reads a season in the place's own hemisphere", async () => {
     await searchItems({ q: 'Australia in summer' }),
     await searchItems({ q: 'Australia December to February' }),
   );
+});
+
+it("omits descriptions that have a name's words only apart", async () => {
+  const items = await searchItems({ q: 'northern lights' });
+
+  assert.doesNotMatch(items.map(({ name }) => name).join(), /Tarsiers|macaws/);
 });
 
 it('reads a town as the area around it', async () => {
