@@ -11,10 +11,18 @@ import {
   type SiteForecast,
 } from '../forecast/ranking';
 import { POSSIBLE_MIN_SCORE } from '../forecast/score';
-import { hasOverlap, type Interval } from '../time/interval';
+import { HOUR_MS } from '../time/durations';
+import type { Interval } from '../time/interval';
 
 const MAX_WINDOW_COUNT = 3;
 const NIGHT_MAX_SUN_ALTITUDE_DEG = -12;
+
+/** A window that ends in the first hour of `day` belongs to the day in which it began. */
+function belongsToDay(window: Interval, day: Interval): boolean {
+  return window.start < day.start
+    ? window.end > day.start + HOUR_MS
+    : window.start < day.end;
+}
 
 /** Always keeps the best window that peaks at night, which daytime wildlife would otherwise displace. */
 function selectTopItems(rankedItems: ForecastItem[]): ForecastItem[] {
@@ -28,7 +36,7 @@ function selectTopItems(rankedItems: ForecastItem[]): ForecastItem[] {
 }
 
 /**
- * Returns the best windows that overlap `day` and reach `possible`, ranked
+ * Returns the best windows of `day` that reach `possible`, ranked
  * as on Today, with at most one per phenomenon.
  */
 export function listTopWindows(
@@ -39,7 +47,9 @@ export function listTopWindows(
   const activeEntries = [...groupByPhenomenon(siteForecasts)].flatMap(
     ([phenomenon, group]) => {
       const siteWindow = findBestSiteWindow(
-        listSiteWindows(group).filter(({ window }) => hasOverlap(day, window)),
+        listSiteWindows(group).filter(({ window }) =>
+          belongsToDay(window, day),
+        ),
       );
       return siteWindow ? [{ phenomenon, group, siteWindow }] : [];
     },

@@ -94,6 +94,22 @@ describe('GET /top-windows', () => {
     );
   });
 
+  it('lists a window that ends just after noon only once', async () => {
+    fixture.setConditions({ now: '2027-03-26T19:20:00Z', cloudCoverPct: 20 });
+
+    const items = await fetchItems('/top-windows', {
+      lat: 16.73,
+      lon: -92.64,
+      radiusKm: 350,
+    });
+
+    const startTimes = items
+      .filter(({ phenomenon }) => phenomenon.name.includes('quetzal'))
+      .map(({ window }) => window.start);
+    assert.equal(startTimes.length, 3);
+    assert.equal(new Set(startTimes).size, 3);
+  });
+
   it('does not serve a cached list after the weather has changed', async () => {
     fixture.setConditions({ cloudCoverPct: 0 });
     const clearItems = await fetchItems('/top-windows', BRISTOL);
