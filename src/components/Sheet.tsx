@@ -1,13 +1,14 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../theme/metrics';
+import { RADIUS, SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -32,6 +33,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+/** The library's background is announced as a slider named "Bottom Sheet". */
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} />;
+}
+
 /** The library's handle is announced as a slider, though it has no value to adjust. */
 function Handle(): ReactNode {
   return <View style={useStyles().handle} />;
@@ -54,10 +60,13 @@ export function Sheet({ title, footer, onClose, children }: Props): ReactNode {
         <BottomSheet
           // An accessible container would hide its children from VoiceOver.
           accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
           // Sliders and wheels inside the sheet need the pan gesture.
           enableContentPanningGesture={false}
           enablePanDownToClose
           backdropComponent={Backdrop}
+          backgroundComponent={Background}
           backgroundStyle={styles.background}
           handleComponent={Handle}
           onClose={onClose}
@@ -87,7 +96,11 @@ export function Sheet({ title, footer, onClose, children }: Props): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  background: { backgroundColor: colors.surface },
+  background: {
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
   handle: {
     alignSelf: 'center',
     width: 32,
