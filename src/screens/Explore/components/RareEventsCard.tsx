@@ -5,6 +5,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { getSceneName } from '../../../components/illustration/getSceneName';
 import { Illustration } from '../../../components/illustration/Illustration';
 import { ListRow } from '../../../components/ListRow';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -57,7 +58,9 @@ export function RareEventsCard({ events }: { events: RareEvent[] }): ReactNode {
     <Card
       isHero
       title="Rare events ahead"
-      media={<Illustration scene={events[0].phenomenon.family} height={120} />}
+      media={
+        <Illustration scene={getSceneName(events[0].phenomenon)} height={120} />
+      }
     >
       {events.slice(0, shownCount).map((event) => (
         <RareEventRow key={event.phenomenon.id} event={event} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
+import { getSceneName } from '../../../components/illustration/getSceneName';
 import { Illustration } from '../../../components/illustration/Illustration';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -80,7 +81,7 @@ export const EntryCard = observer(
               <PhotoImage entryId={entryId} photo={photos[0]} />
             ) : (
               <Illustration
-                scene={phenomenon?.family ?? 'journal'}
+                scene={phenomenon ? getSceneName(phenomenon) : 'journal'}
                 height={THUMBNAIL_SIZE}
               />
             )}
