@@ -57,7 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     paddingLeft: SPACING.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     borderRadius: RADIUS.button,
     backgroundColor: colors.surface,
   },
