@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { removeInvisibleCharacters } from '../sync/userText';
 import { isoTimeSchema } from '../time/isoTime';
 
 export const CODE_LENGTH = 6;
@@ -6,8 +7,11 @@ export const CODE_LIFETIME_MINUTES = 10;
 export const RESEND_DELAY_SECONDS = 30;
 export const DELETION_CONFIRMATION = 'DELETE';
 
+/** Accepts full-width characters, and the curly apostrophe that phone keyboards substitute. */
 export const emailSchema = z
   .string()
+  .normalize('NFKC')
+  .overwrite((text) => removeInvisibleCharacters(text).replace(/’/g, "'"))
   .trim()
   .toLowerCase()
   .max(254)

@@ -13,6 +13,15 @@ export function removeInvalidCharacters(text: string): string {
     .join('');
 }
 
+/** Removes the zero-width characters and direction marks that pasted text can contain. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '');
+}
+
+export function isBlankText(text: string): boolean {
+  return removeInvisibleCharacters(text).trim() === '';
+}
+
 export function createUserTextSchema(maxLength: number): z.ZodString {
   return z
     .string()

@@ -2,7 +2,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
 } from '@earthshine/domain/journal/journalApi';
-import { countCharacters } from '@earthshine/domain/sync/userText';
+import { countCharacters, isBlankText } from '@earthshine/domain/sync/userText';
 import { MINUTE_MS } from '@earthshine/domain/time/durations';
 import type { EntryDraft } from './entryDraft';
 
@@ -26,10 +26,9 @@ export function validateDraft(
   now: number,
 ): DraftErrors {
   return {
-    name:
-      name.trim() === ''
-        ? 'Say what you saw.'
-        : describeExcess(name.trim(), MAX_NAME_LENGTH),
+    name: isBlankText(name)
+      ? 'Say what you saw.'
+      : describeExcess(name.trim(), MAX_NAME_LENGTH),
     time:
       time > now + FUTURE_TOLERANCE_MS
         ? "That's in the future. Was it the day before?"

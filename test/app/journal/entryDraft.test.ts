@@ -9,6 +9,7 @@ import {
   toSighting,
 } from '../../../src/stores/journal/entryDraft';
 import { JOURNAL_FORMAT } from '../../../src/stores/journal/journalEntry';
+import { validateDraft } from '../../../src/stores/journal/validateDraft';
 import { checkProperty } from '../../support/checkProperty';
 
 const NOW = '2027-01-08T16:00:00.000Z';
@@ -99,4 +100,13 @@ it('turns any typed text into fields that the server accepts', () => {
       expect(entryFieldsSchema.safeParse(fields).error).toBeUndefined();
     }),
   );
+});
+
+it('refuses a name that has only invisible characters', () => {
+  const errors = validateDraft(
+    { ...NEW_DRAFT, name: '\u200B ' },
+    Date.parse(NOW),
+  );
+
+  expect(errors.name).toBe('Say what you saw.');
 });

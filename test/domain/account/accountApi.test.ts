@@ -14,6 +14,16 @@ it('reads any address in any case, with spaces around it', () => {
   );
 });
 
+for (const [description, text, expectedEmail] of [
+  ['direction marks', '\u202Aada@example.com\u202C', 'ada@example.com'],
+  ['full-width characters', 'ａｄａ＠example.com', 'ada@example.com'],
+  ['a curly apostrophe', 'o’neil@example.com', "o'neil@example.com"],
+]) {
+  it(`reads an address with ${description}`, () => {
+    assert.equal(emailSchema.parse(text), expectedEmail);
+  });
+}
+
 for (const text of [
   '',
   'ada',

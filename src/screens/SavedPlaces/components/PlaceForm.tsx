@@ -4,7 +4,10 @@ import {
   MAX_PLACE_NAME_LENGTH,
   placeNameSchema,
 } from '@earthshine/domain/places/savedPlaceApi';
-import { removeInvalidCharacters } from '@earthshine/domain/sync/userText';
+import {
+  isBlankText,
+  removeInvalidCharacters,
+} from '@earthshine/domain/sync/userText';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -23,11 +26,11 @@ interface Props {
 }
 
 function describeNameError(name: string): string | null {
-  if (placeNameSchema.safeParse(name).success) {
-    return null;
+  if (isBlankText(name)) {
+    return 'Give this place a name.';
   }
-  return name === ''
-    ? 'Give this place a name.'
+  return placeNameSchema.safeParse(name).success
+    ? null
     : `Use at most ${MAX_PLACE_NAME_LENGTH} characters.`;
 }
 
