@@ -8,6 +8,7 @@ import { memoizeFunction } from '@earthshine/domain/utils/memoize';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { getDataPath } from '../utils/dataPath';
+import { listCountrySearchNames } from './countryNames';
 
 /** One line per town, descending by population, with the fields that `parseTown` reads. */
 export const TOWNS_PATH = getDataPath('gazetteer/towns.tsv.gz');
@@ -39,6 +40,8 @@ interface TownTable {
   longitudes: number[];
   populations: number[];
   districtIndexes: Set<number>;
+  /** Each country's towns without districts, descending by population. */
+  townIndexesByCountryCode: Map<string, number[]>;
 }
 
 function parseTown({ lines, lineOffsets }: TownTable, townIndex: number): Town {
@@ -77,15 +80,23 @@ const getTownTable = memoizeFunction(1, (): TownTable => {
     longitudes: [],
     populations: [],
     districtIndexes: new Set(),
+    townIndexesByCountryCode: new Map(),
   };
   for (let index = 0; table.lineOffsets[index] < lines.length; index += 1) {
     table.lineOffsets.push(lines.indexOf('\n', table.lineOffsets[index]) + 1);
-    const { lat, lon, population, isDistrict } = parseTown(table, index);
+    const { lat, lon, population, countryCode, isDistrict } = parseTown(
+      table,
+      index,
+    );
     table.latitudes.push(lat);
     table.longitudes.push(lon);
     table.populations.push(population);
     if (isDistrict) {
       table.districtIndexes.add(index);
+    } else {
+      const townIndexes = table.townIndexesByCountryCode.get(countryCode) ?? [];
+      townIndexes.push(index);
+      table.townIndexesByCountryCode.set(countryCode, townIndexes);
     }
   }
   return table;
@@ -112,6 +123,13 @@ export function listTowns(minPopulation: number): Town[] {
   return listPopulations()
     .filter((population) => population >= minPopulation)
     .map((_, townIndex) => getTown(townIndex));
+}
+
+/** Returns the indexes of the towns of the country named `normalizedName`, descending by population. */
+export function listCountryTownIndexes(normalizedName: string): number[] {
+  return [...getTownTable().townIndexesByCountryCode]
+    .filter(([code]) => listCountrySearchNames(code).includes(normalizedName))
+    .flatMap(([, townIndexes]) => townIndexes);
 }
 
 /** Returns the towns within `radiusKm`, nearest first, without districts. */

@@ -4,7 +4,12 @@ import { memoizeFunction } from '@earthshine/domain/utils/memoize';
 import { getDataPath } from '../utils/dataPath';
 import { normalizeText } from '../utils/normalizeText';
 import { listCountrySearchNames } from './countryNames';
-import { getTown, listPopulations, type Town } from './gazetteer';
+import {
+  getTown,
+  listCountryTownIndexes,
+  listPopulations,
+  type Town,
+} from './gazetteer';
 
 /**
  * Sorted lines of `normalizedName \t townIndex \t isAlternate`. It is searched
@@ -13,6 +18,8 @@ import { getTown, listPopulations, type Town } from './gazetteer';
 export const NAME_INDEX_PATH = getDataPath('gazetteer/names.tsv.gz');
 
 const MAX_RESULT_COUNT = 10;
+/** Leaves room for the towns that have a country's name, such as Lebanon, Ohio. */
+const COUNTRY_RESULT_COUNT = 5;
 // A town's rank is log10(population) plus the bonuses of its best matching name.
 const WHOLE_NAME_BONUS = 1.5;
 const PRIMARY_NAME_BONUS = 1.5;
@@ -88,11 +95,25 @@ function matchesQualifier(
   );
 }
 
-/** Finds towns by the start of a name, or by a whole name and a trailing region or country. */
+/** Finds towns by the start of a name, by a whole name and a trailing region or country, or by a country alone. */
 export function searchTowns(query: string): Town[] {
   const populations = listPopulations();
   const words = normalizeText(query).split(' ').filter(Boolean);
   const rankByTownIndex = new Map<number, number>();
+
+  function addTown(townIndex: number, bonus: number): void {
+    const rank = Math.log10(populations[townIndex] + 1) + bonus;
+    rankByTownIndex.set(
+      townIndex,
+      Math.max(rank, rankByTownIndex.get(townIndex) ?? 0),
+    );
+  }
+
+  listCountryTownIndexes(words.join(' '))
+    .slice(0, COUNTRY_RESULT_COUNT)
+    .forEach((townIndex) =>
+      addTown(townIndex, WHOLE_NAME_BONUS + UNQUALIFIED_BONUS),
+    );
 
   for (let wordCount = 1; wordCount <= words.length; wordCount += 1) {
     const name = words.slice(0, wordCount).join(' ');
@@ -104,14 +125,11 @@ export function searchTowns(query: string): Town[] {
     )) {
       const { townIndex } = match;
       if (qualifier === '' || matchesQualifier(getTown(townIndex), qualifier)) {
-        const rank =
-          Math.log10(populations[townIndex] + 1) +
-          (match.isWholeName ? WHOLE_NAME_BONUS : 0) +
-          (match.isPrimaryName ? PRIMARY_NAME_BONUS : 0) +
-          (qualifier === '' ? UNQUALIFIED_BONUS : 0);
-        rankByTownIndex.set(
+        addTown(
           townIndex,
-          Math.max(rank, rankByTownIndex.get(townIndex) ?? 0),
+          (match.isWholeName ? WHOLE_NAME_BONUS : 0) +
+            (match.isPrimaryName ? PRIMARY_NAME_BONUS : 0) +
+            (qualifier === '' ? UNQUALIFIED_BONUS : 0),
         );
       }
     }

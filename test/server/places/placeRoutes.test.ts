@@ -29,6 +29,8 @@ describe('GET /places', () => {
     ['london canada', 'London', 'America/Toronto'],
     ['Saint Ives, UK', 'St Ives', 'Europe/London'],
     ['nairo', 'Nairobi', 'Africa/Nairobi'],
+    ['Kenya', 'Nairobi', 'Africa/Nairobi'],
+    ['new zealand', 'Auckland', 'Pacific/Auckland'],
     ['Москва', 'Moscow', 'Europe/Moscow'],
   ];
   for (const [query, ...expected] of spellings) {
