@@ -1,6 +1,6 @@
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { closeNetworks } from './TestNetwork';
-import { resetServer } from './testServer';
+import { databasePool, resetServer } from './testServer';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -25,3 +25,5 @@ afterEach(async () => {
   await cleanupAsync();
   await closeNetworks();
 });
+
+afterAll(() => databasePool.end());

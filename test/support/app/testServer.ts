@@ -7,6 +7,10 @@ export const testServer = JSON.parse(process.env.TEST_SERVERS)[
   Number(process.env.JEST_WORKER_ID) - 1
 ];
 
+export const databasePool = new pg.Pool({
+  connectionString: testServer.databaseUrl,
+});
+
 export const DEFAULT_NOW = '2027-01-08T16:00:00Z';
 
 let overrides = {};
@@ -26,13 +30,7 @@ export async function setConditions(changes) {
 }
 
 export async function queryDatabase(sql, values = []) {
-  const client = new pg.Client(testServer.databaseUrl);
-  await client.connect();
-  try {
-    return (await client.query(sql, values)).rows;
-  } finally {
-    await client.end();
-  }
+  return (await databasePool.query(sql, values)).rows;
 }
 
 /** Empties every table and the photo directory, and sets a clear sky at `DEFAULT_NOW`. */
