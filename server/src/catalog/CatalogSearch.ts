@@ -154,7 +154,7 @@ export class CatalogSearch {
   findMatches(query: CatalogQuery, now: number): CatalogMatch[] {
     const { q, type, rarity } = query;
     const queryFilters = this.getFilters(query);
-    const text = this.parseText(q, queryFilters);
+    const text = this.parseText(q, queryFilters, now);
     const queryCriteria = createCriteria(queryFilters, queryFilters.sites, now);
     const terms = listQueryWords(q).map(toSearchTerm);
     const hasText = terms.length > 0;
@@ -212,7 +212,7 @@ export class CatalogSearch {
     };
   }
 
-  private parseText(q: string, filters: Filters): ParsedText {
+  private parseText(q: string, filters: Filters, now: number): ParsedText {
     const words = omitFillerWords(listQueryWords(q));
     const territory = findNamedTerritory(this.territories, q);
     const territoryName = territory?.name ?? '';
@@ -228,7 +228,7 @@ export class CatalogSearch {
     );
     const { position, sites } = location ?? filters;
     const viewpoint = listViewpoints(position, sites ?? territorySites)?.at(0);
-    const namedMonths = findNamedMonths(words, viewpoint?.lat);
+    const namedMonths = findNamedMonths(words, viewpoint?.lat, now);
     return {
       filters: {
         ...filters,

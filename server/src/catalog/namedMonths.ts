@@ -1,3 +1,5 @@
+import { getLocalMonth } from '@earthshine/domain/forecast/observingDay';
+import { DAY_MS } from '@earthshine/domain/time/durations';
 import { listMonthsInRange } from '@earthshine/domain/time/monthRange';
 import {
   addMonths,
@@ -40,11 +42,37 @@ function findNamedSeason(words: string[], lat: number): NamedMonths {
   };
 }
 
+function findRelativeMonth(words: string[], now: number): NamedMonths | null {
+  const getMonthAfter = (dayCount: number): number =>
+    getLocalMonth(now + dayCount * DAY_MS, 0);
+  const monthByPattern = new Map([
+    [
+      /\b((right )?now|today|tonight|this (week|weekend|month))\b/,
+      getMonthAfter(0),
+    ],
+    [/\btomorrow\b/, getMonthAfter(1)],
+    [/\bnext (week|weekend)\b/, getMonthAfter(7)],
+    [/\bnext month\b/, addMonths(getMonthAfter(0), 1)],
+  ]);
+  for (const [pattern, month] of monthByPattern) {
+    const phrase = pattern.exec(words.join(' '))?.[0];
+    if (phrase) {
+      return { months: [month], words: phrase.split(' ') };
+    }
+  }
+  return null;
+}
+
 /** Two months are read as a range. A season needs `lat`, the latitude of the searched place. */
 export function findNamedMonths(
   words: string[],
   lat: number | undefined,
+  now: number,
 ): NamedMonths {
+  const relativeMonth = findRelativeMonth(words, now);
+  if (relativeMonth) {
+    return relativeMonth;
+  }
   // A lone "mar" or "oct" is more likely the beginning of another word.
   const findMonth = (word: string): number | undefined =>
     MONTH_BY_NAME.get(word) ??

@@ -1,6 +1,7 @@
 import type { Site } from '@earthshine/domain/catalog/phenomenon';
 
 const URAL_LONGITUDE_DEG = 60;
+const PATAGONIA_MAX_LATITUDE_DEG = -39;
 
 const CARIBBEAN =
   'AG AI AW BB BL BQ BS CU CW DM DO GD GP HT JM KN KY LC MF MQ MS PR SX TC TT VC VG VI';
@@ -25,9 +26,15 @@ const COUNTRY_CODES_BY_REGION = {
   'southeast asia': SOUTHEAST_ASIA,
 };
 
-/** Returns the sites of each continent and group of countries, by normalized name. */
+function isInPatagonia({ countryCode, lat }: Site): boolean {
+  return (
+    ['AR', 'CL'].includes(countryCode) && lat <= PATAGONIA_MAX_LATITUDE_DEG
+  );
+}
+
+/** Returns the sites of each region that spans several countries, by normalized name. */
 export function groupByWorldRegion(sites: Site[]): Map<string, Site[]> {
-  return new Map(
+  const sitesByRegion = new Map(
     Object.entries(COUNTRY_CODES_BY_REGION).map(([name, countryCodes]) => [
       name,
       sites.filter(({ countryCode, lon }) =>
@@ -37,4 +44,5 @@ export function groupByWorldRegion(sites: Site[]): Map<string, Site[]> {
       ),
     ]),
   );
+  return sitesByRegion.set('patagonia', sites.filter(isInPatagonia));
 }

@@ -57,6 +57,8 @@ for (const [first, second] of [
   ['eclipse 2028', 'eclipse'],
   ['whales near me', 'whales'],
   ['NZ', 'New Zealand'],
+  ['meteors tonight', 'meteors in January'],
+  ['whales next month', 'whales in February'],
 ]) {
   it(`gives the same results for "${first}" and "${second}"`, async () => {
     const items = await searchItems({ q: first });
@@ -77,6 +79,15 @@ it("omits descriptions that have a name's words only apart", async () => {
   const items = await searchItems({ q: 'northern lights' });
 
   assert.doesNotMatch(items.map(({ name }) => name).join(), /Tarsiers|macaws/);
+});
+
+it('reads Patagonia as the south of Argentina and Chile', async () => {
+  const items = await searchItems({ q: 'Patagonia in summer' });
+
+  const countryCodes = items.flatMap(({ sites }) =>
+    sites.map(({ countryCode }) => countryCode),
+  );
+  assert.deepEqual([...new Set(countryCodes)].sort(), ['AR', 'CL']);
 });
 
 it('reads a town as the area around it', async () => {
