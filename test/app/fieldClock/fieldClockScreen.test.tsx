@@ -1,54 +1,22 @@
-import {
-  fireEventAsync,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import {
   pressButton,
-  pressControl,
   typeText,
   waitForCachedText,
 } from '../../support/app/screenActions';
 import { createOnboardedPhone } from '../../support/app/TestPhone';
 import { setConditions } from '../../support/app/testServer';
 import { BRISTOL, SOUTH_PACIFIC, TROMSO } from '../../support/positions';
+import {
+  getDayCard,
+  launchFieldClock,
+  listDayTitles,
+  openFieldClock,
+  pickDate,
+} from './fieldClockActions';
 
 const DUNEDIN = { lat: -45.87, lon: 170.5 };
 const AVONMOUTH_NOTE = 'Tides at Avonmouth, 10 km NW. Not for navigation.';
-
-async function openFieldClock() {
-  await pressControl('tab', 'Clock');
-  await screen.findByTestId('field-clock');
-}
-
-async function launchFieldClock(position, { isOnline = true } = {}) {
-  const phone = await createOnboardedPhone(position);
-  await phone.setOnline(isOnline);
-  await phone.launchApp();
-  await openFieldClock();
-  return phone;
-}
-
-function getDayCard(index) {
-  return within(screen.getAllByTestId('clock-day')[index]);
-}
-
-function listDayTitles() {
-  return screen
-    .getAllByTestId('clock-day')
-    .map((card) => within(card).getByRole('heading').props.children);
-}
-
-async function pickDate(date) {
-  await pressButton(/Change date/);
-  await fireEventAsync(
-    await screen.findByTestId('date-picker'),
-    'change',
-    Date.parse(date),
-  );
-  await pressButton('Done');
-}
 
 describe('timeline', () => {
   it('shows three nights from tonight', async () => {
