@@ -28,7 +28,7 @@ export type ForecastQuery = z.infer<typeof forecastQuerySchema>;
 
 const scoreSchema = z.int().min(0).max(100);
 
-export const forecastWindowSchema = z.object({
+const forecastWindowSchema = z.object({
   /** `phenomenonId:siteId:observingDate`, plus `:index` for a tide. */
   id: z.string(),
   phenomenonId: z.string(),

@@ -30,7 +30,7 @@ export const recordVersionSchema = z.object({
 });
 
 /** A record in a response. Its other fields are its content; a tombstone has none. */
-export const remoteRecordSchema = z.looseObject({
+const remoteRecordSchema = z.looseObject({
   id: z.string(),
   updatedAt: z.string(),
   deleted: z.boolean(),

@@ -34,7 +34,7 @@ const CREDENTIAL = await authenticator.createCredential({ challenge: 'AAAA' });
 const ASSERTION = await authenticator.getAssertion({ challenge: 'AAAA' });
 
 /** A well-formed request to each route that needs no token. `parameter` fills the path. */
-export const PUBLIC_SAMPLES = {
+const PUBLIC_SAMPLES = {
   'GET /health': () => ({}),
   'GET /forecast': () => ({ query: AREA }),
   'GET /forecast/:phenomenonId': () => ({ parameter: AURORA_ID, query: AREA }),

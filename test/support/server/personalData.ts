@@ -12,7 +12,7 @@ import { addEntryWithPhoto } from './journalActions';
 import { putPlace } from './savedPlaceActions';
 
 /** The tables that need not cascade from `users`. */
-export const IMPERSONAL_TABLES = [
+const IMPERSONAL_TABLES = [
   'migrations',
   'kp_forecast',
   'weather_runs',
