@@ -18,7 +18,7 @@ export const scenarios: Scenario[] = [
     timeZone: 'America/Puerto_Rico',
     runSteps: async ({ page, server, captureScreen }) => {
       // One address would reach its limit of codes across the sizes and themes.
-      const email = `marisol${randomInt(100)}@example.com`;
+      const email = `marisol${randomInt(10_000)}@example.com`;
       await addVirtualAuthenticator(page);
       await completeOnboarding(page, 'Vieques');
       await pressButton(page, 'Profile & data');
@@ -100,8 +100,10 @@ export const scenarios: Scenario[] = [
       await captureScreen('deletion-guest');
 
       await signIn(page, server.url, `${randomUUID()}@example.com`);
+      // The session expires while the app is closed.
+      await page.goto('about:blank');
       server.conditions.setOverrides({ now: '2027-06-01T12:00:00Z' });
-      await page.reload();
+      await page.goBack();
       await waitForText(page, 'Your session has ended');
       await captureScreen('sign-in-expired');
 

@@ -42,6 +42,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('explore-where');
       await pressButton(page, 'Kenya, Whole country');
       await pressButton(page, 'When');
+      await captureScreen('explore-filters-empty');
       await page.getByRole('checkbox', { name: 'July' }).click();
       await captureScreen('explore-filters');
       await pressButton(page, 'Show results');
