@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,6 +13,7 @@ import { PageHeader } from '../../components/PageHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { SPACING } from '../../theme/metrics';
 import { CurrentPlaceOptions } from '../shared/CurrentPlaceOptions';
 import { PlaceSyncBanner } from './components/PlaceSyncBanner';
 
@@ -39,7 +40,7 @@ export const SavedPlacesScreen = observer(
             />
           </Card>
         </PageScrollView>
-        <View style={footerStyle}>
+        <View style={[footerStyle, styles.footer]}>
           <Button
             label="Add a place"
             icon="add"
@@ -50,3 +51,7 @@ export const SavedPlacesScreen = observer(
     );
   },
 );
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.md },
+});
