@@ -12,6 +12,7 @@ import { geoDistance, geoEquirectangular, geoPath } from 'd3-geo';
 const MAX_MAGNITUDE = 5.5;
 const MAX_NAMED_MAGNITUDE = 3.4;
 const MIN_VERTEX_SPACING_DEG = 1;
+const MIN_DETOUR_DEG = 0.03;
 const MIN_RING_VERTEX_COUNT = 8;
 const TILE_SIZE_DEG = 20;
 const IAU_SPELLINGS: Partial<Record<string, string>> = {
@@ -103,6 +104,26 @@ function simplifyRing(ring: EquatorialPoint[]): EquatorialPoint[] {
   return [...vertices, ring[0]];
 }
 
+/** Omits each vertex that lengthens the ring by less than `MIN_DETOUR_DEG`. */
+function omitCollinearVertices(ring: EquatorialPoint[]): EquatorialPoint[] {
+  const vertices = [ring[0]];
+  for (let index = 1; index < ring.length - 1; index += 1) {
+    const [previous, point, next] = [
+      vertices.at(-1)!,
+      ring[index],
+      ring[index + 1],
+    ];
+    const detourRad =
+      geoDistance(previous, point) +
+      geoDistance(point, next) -
+      geoDistance(previous, next);
+    if (toDegrees(detourRad) >= MIN_DETOUR_DEG) {
+      vertices.push(point);
+    }
+  }
+  return [...vertices, ring[0]];
+}
+
 function clipToTile(
   rings: EquatorialPoint[][],
   [minRaDeg, minDecDeg]: EquatorialPoint,
@@ -143,7 +164,8 @@ function buildMilkyWay(): SkyCatalog['milkyWayLevels'] {
       splitIntoTiles(
         geometry.coordinates[0]
           .map(simplifyRing)
-          .filter((ring) => ring.length >= MIN_RING_VERTEX_COUNT),
+          .filter((ring) => ring.length >= MIN_RING_VERTEX_COUNT)
+          .map(omitCollinearVertices),
       ),
   );
 }

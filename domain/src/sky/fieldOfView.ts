@@ -5,6 +5,8 @@ import { clampValue } from '../utils/clampValue';
 export const DEFAULT_FIELD_OF_VIEW_DEG = 67;
 const MIN_FIELD_OF_VIEW_DEG = 15;
 export const MAX_FIELD_OF_VIEW_DEG = 90;
+/** A wider view omits the faintest stars, which are two fifths of the catalog. */
+export const MAX_DETAILED_FIELD_OF_VIEW_DEG = 75;
 
 /** The long side of a 4:3 sensor with the diagonal of 35 mm film. */
 const EQUIVALENT_SENSOR_LENGTH_MM = 34.62;

@@ -251,3 +251,17 @@ it('writes only finite numbers into paths', () => {
     assert.doesNotMatch(shapes.map(({ path }) => path).join(), /NaN|Infinity/),
   );
 });
+
+for (const [fieldOfViewDeg, hasFaintestStars] of [
+  [75, true],
+  [76, false],
+]) {
+  it(`${hasFaintestStars ? 'draws' : 'omits'} the faintest stars in a ${fieldOfViewDeg}° view`, () => {
+    const frame = buildFrame(getPosition('antares'), { fieldOfViewDeg });
+
+    assert.equal(
+      parseShape(frame, 'whiteStar-1.2').length > 0,
+      hasFaintestStars,
+    );
+  });
+}

@@ -15,7 +15,7 @@ import { listLabelRequests } from './labelRequests';
 import { buildMilkyWayShapes } from './milkyWayShapes';
 import { buildGlowShapes, buildObjectShapes } from './objectShapes';
 import { Projection } from './Projection';
-import { buildConstellationShape, buildStarShape } from './starShapes';
+import { buildConstellationShape, buildStarShapes } from './starShapes';
 
 /** The local direction that the arrow leads to. */
 export interface Guide {
@@ -78,7 +78,7 @@ export function buildSkyFrame({
     ...buildMilkyWayShapes(scene.sky, projection),
     buildConstellationShape(scene.figures, labelAreas, projection),
     ...buildGlowShapes(objects),
-    ...scene.starGroups.map((group) => buildStarShape(group, projection)),
+    ...buildStarShapes(scene.starGroups, projection),
     ...buildObjectShapes(objects, scene.sky, projection),
     ...buildGroundShapes(horizonLabels, projection),
     ...guideShapes,

@@ -1,4 +1,5 @@
 import { clipSegment } from '../clipping';
+import { MAX_DETAILED_FIELD_OF_VIEW_DEG } from '../fieldOfView';
 import type { ConstellationFigure } from '../skyScene';
 import type { StarGroup } from '../starGroups';
 import type { Line, Rectangle, SkyShape } from './frameTypes';
@@ -11,7 +12,10 @@ import {
 } from './rectangle';
 import { formatDot, formatLine } from './svgPath';
 
-export function buildStarShape(
+/** Excludes the stars fainter than magnitude 5. */
+const MIN_WIDE_VIEW_DIAMETER = 1.5;
+
+function buildStarShape(
   { id, color, diameter, directions }: StarGroup,
   projection: Projection,
 ): SkyShape {
@@ -20,6 +24,17 @@ export function buildStarShape(
     .map(formatDot)
     .join('');
   return { id, paint: color, path, strokeWidth: diameter };
+}
+
+export function buildStarShapes(
+  groups: StarGroup[],
+  projection: Projection,
+): SkyShape[] {
+  const isDetailed =
+    projection.fieldOfViewDeg <= MAX_DETAILED_FIELD_OF_VIEW_DEG;
+  return groups
+    .filter(({ diameter }) => isDetailed || diameter >= MIN_WIDE_VIEW_DIAMETER)
+    .map((group) => buildStarShape(group, projection));
 }
 
 function formatFigure(
