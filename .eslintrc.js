@@ -39,6 +39,7 @@ module.exports = {
     ],
   },
   overrides: [
+    { files: ['*.cjs'], parserOptions: { ecmaVersion: 2022 } },
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: ['test/**'],
