@@ -3,16 +3,18 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test/app', '<rootDir>/test/acceptance'],
   resolver: '<rootDir>/test/support/app/resolver.cjs',
-  globalSetup: '<rootDir>/test/support/app/startServers.cjs',
-  globalTeardown: '<rootDir>/test/support/app/stopServers.cjs',
+  globalSetup: '<rootDir>/test/support/app/startServer.cjs',
+  globalTeardown: '<rootDir>/test/support/app/stopServer.cjs',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/app/setup.ts'],
+  clearMocks: true,
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@gorhom|mobx|uuid|supercluster|kdbush|react-error-boundary|standard-navigation))',
     '/lib/commonjs/',
   ],
   // Each read of a global is slow in Jest's VM context, and React reads these for each element.
   sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
-  maxWorkers: 2,
+  // The tests share one server and database.
+  maxWorkers: 1,
   testTimeout: 60_000,
 };

@@ -17,6 +17,8 @@ export class Mailbox extends EventEmitter<{ message: [CapturedMessage] }> {
   private readonly smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    // `stop` does not wait for a pooled connection to end.
+    closeTimeout: 1,
     onRcptTo: ({ address }, _session, callback) =>
       callback(
         address.endsWith('.invalid')

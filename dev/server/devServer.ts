@@ -41,7 +41,8 @@ export async function startDevServer(
   const settings = parseSettings(settingsSchema, {
     ...DEV_SETTING_DEFAULTS,
     ...environment,
-    SMTP_URL: await mailbox.start(),
+    // smtp-server delays each new connection by 100 ms.
+    SMTP_URL: `${await mailbox.start()}?pool=true`,
   });
   const logger = replacements.logger ?? createLogger(settings.LOG_LEVEL);
   const pool = createPool(settings.DATABASE_URL, logger);

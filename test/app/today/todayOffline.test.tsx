@@ -147,8 +147,21 @@ it('keeps the position after a move of under 10 km', async () => {
 
 it('offers "Try again" when a request takes over 10 s', async () => {
   const phone = await createOnboardedPhone(TROMSO);
-  phone.network.stallsRequest = () => true;
+  const requestArrival = new Promise((resolve) => {
+    phone.network.stallsRequest = () => {
+      resolve();
+      return true;
+    };
+  });
+  const timeoutSpy = jest.spyOn(globalThis, 'setTimeout');
   await phone.launchApp();
+  await requestArrival;
+  const requestTimeouts = timeoutSpy.mock.calls.filter(
+    ([, delayMs]) => delayMs === 10_000,
+  );
+  timeoutSpy.mockRestore();
+
+  requestTimeouts.forEach(([runTimer]) => runTimer());
   await screen.findByText('That took too long to answer.');
 
   phone.network.stallsRequest = () => false;

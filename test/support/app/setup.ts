@@ -4,14 +4,11 @@ import { databasePool, resetServer } from './testServer';
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// React captures a stack trace for each element, which is slow at Jest's depth of 100.
-Error.stackTraceLimit = 10;
-
 // The preset's mock function would record each of React's calls, which are several per component.
 performance.now = Date.now;
 
 // Library timers, such as the query cache's throttle and a request's timeout,
-// outlive a test by seconds, and must not keep its worker alive.
+// outlive a test by seconds, and must not keep the process alive.
 const setReferencedTimeout = setTimeout;
 globalThis.setTimeout = (...args) => setReferencedTimeout(...args).unref();
 

@@ -2,10 +2,8 @@ import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import pg from 'pg';
 
-/** The real server and database of this Jest worker. */
-export const testServer = JSON.parse(process.env.TEST_SERVERS)[
-  Number(process.env.JEST_WORKER_ID) - 1
-];
+/** The addresses of the real server and its database. */
+export const testServer = JSON.parse(process.env.TEST_SERVER);
 
 export const databasePool = new pg.Pool({
   connectionString: testServer.databaseUrl,

@@ -1,3 +1,0 @@
-import { describeShard } from '../../support/app/describeShard';
-
-describeShard(0);
