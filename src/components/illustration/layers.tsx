@@ -32,6 +32,7 @@ import {
   Gradient,
   type PaintProps,
   Shape,
+  Stroke,
 } from './primitives';
 
 /** Places children that are drawn around the origin. */
@@ -271,4 +272,39 @@ export function Reeds({ color }: { color: string }): ReactNode {
       />
     </>
   );
+}
+
+interface BowProps {
+  x: number;
+  y: number;
+  outerRadius: number;
+  bandSpacing: number;
+  /** Exceeds `bandSpacing`, so that no gap shows between the bands. */
+  bandWidth: number;
+  /** From the outermost band inward. */
+  colors: string[];
+  opacity: number;
+}
+
+export function Bow({
+  x,
+  y,
+  outerRadius,
+  bandSpacing,
+  bandWidth,
+  colors,
+  opacity,
+}: BowProps): ReactNode {
+  return colors.map((color, index) => {
+    const radius = outerRadius - index * bandSpacing;
+    return (
+      <Stroke
+        key={color}
+        d={`M${x - radius},${y} A${radius},${radius} 0 0 1 ${x + radius},${y}`}
+        width={bandWidth}
+        color={color}
+        opacity={opacity}
+      />
+    );
+  });
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pines, Stars, Water } from '../layers';
-import { Glow, Gradient, Shape, Stroke } from '../primitives';
+import { Bow, Pines, Stars, Water } from '../layers';
+import { Glow, Gradient, Shape } from '../primitives';
 import { Scene } from '../Scene';
 
 const CLIFF = 'M0,44 L90,34 L160,38 H200 L280,32 L360,42 V110 H0Z';
@@ -27,18 +27,15 @@ export function MoonbowScene(): ReactNode {
       />
       <Gradient d={WATERFALL} colors={['#44548C', '#7888B8']} />
       <Glow x={180} y={104} radius={70} color="#B8C4E8" />
-      {BOW_COLORS.map((color, index) => {
-        const radius = 78 - index * 2.6;
-        return (
-          <Stroke
-            key={color}
-            d={`M${180 - radius},130 A${radius},${radius} 0 0 1 ${180 + radius},130`}
-            width={2.7}
-            color={color}
-            opacity={0.75}
-          />
-        );
-      })}
+      <Bow
+        x={180}
+        y={130}
+        outerRadius={78}
+        bandSpacing={2.6}
+        bandWidth={2.7}
+        colors={BOW_COLORS}
+        opacity={0.75}
+      />
       <Water top={104} colors={['#34447C', '#141A38']} />
     </Scene>
   );

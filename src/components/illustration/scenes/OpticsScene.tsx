@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Hills, Pines, Repeat } from '../layers';
+import { Bow, Hills, Pines, Repeat } from '../layers';
 import { CLOUD } from '../motifs';
-import { Disc, Stroke } from '../primitives';
+import { Disc } from '../primitives';
 import { Scene } from '../Scene';
 
 const BOW_COLORS = [
@@ -17,18 +17,15 @@ export function OpticsScene(): ReactNode {
   return (
     <Scene sky={['#2E4A70', '#5F86A6', '#D8E2CC']}>
       <Disc x={200} y={124} radius={92} color="#FFFFFF" opacity={0.14} />
-      {BOW_COLORS.map((color, index) => {
-        const radius = 110 - index * 3.4;
-        return (
-          <Stroke
-            key={color}
-            d={`M${200 - radius},124 A${radius},${radius} 0 0 1 ${200 + radius},124`}
-            width={3.6}
-            color={color}
-            opacity={0.85}
-          />
-        );
-      })}
+      <Bow
+        x={200}
+        y={124}
+        outerRadius={110}
+        bandSpacing={3.4}
+        bandWidth={3.6}
+        colors={BOW_COLORS}
+        opacity={0.85}
+      />
       <Repeat
         motif={CLOUD}
         at={[
