@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { it } from 'node:test';
+import { after, before, it } from 'node:test';
 import { HOUR_MS } from '@earthshine/domain/time/durations';
 import { toIsoTime } from '@earthshine/domain/time/isoTime';
 import fc from 'fast-check';
@@ -12,6 +12,15 @@ import {
 import { checkProperty } from '../../support/checkProperty';
 import { createImportFixture } from '../../support/weather/importFixture';
 import { waitUntil } from '../../support/weather/waitUntil';
+
+// A zone other than UTC shows a parser that reads times as local.
+const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+before(() => {
+  process.env.TZ = 'America/Chicago';
+});
+after(() => {
+  process.env.TZ = originalTimeZone;
+});
 
 const fixture = createImportFixture();
 const TIME_TAG = '2024-05-10T21:00:00';
@@ -65,16 +74,6 @@ for (const [name, rows] of [
     ]);
   });
 }
-
-it('reads a time without an offset as UTC in any local time zone', (context) => {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  context.after(() => {
-    process.env.TZ = timeZone;
-  });
-  process.env.TZ = 'America/Chicago';
-
-  assert.equal(parseKpIntervals(createContent(3))[0].start, START);
-});
 
 it('parses any series of valid values into time order', () =>
   checkProperty(
